@@ -1,0 +1,29 @@
+/**
+ * A version is 13 digits of epoch milliseconds, a hyphen and the first 8
+ * characters of the installation id. Versions compare as strings.
+ */
+
+const TIMESTAMP_LENGTH = 13;
+const VERSION_PATTERN = /^\d{13}-[0-9a-f]{8}$/;
+
+/** The version of a default value, which any edit supersedes. */
+export const INITIAL_VERSION = '0000000000000-00000000';
+
+export function createVersion(timestamp, installationId) {
+  const digits = String(timestamp).padStart(TIMESTAMP_LENGTH, '0');
+  return `${digits}-${installationId.slice(0, 8)}`;
+}
+
+export function getTimestamp(version) {
+  return Number(version.slice(0, TIMESTAMP_LENGTH));
+}
+
+/** Returns a version greater than version, even if now is behind it. */
+export function getNextVersion(version, {now, installationId}) {
+  const timestamp = Math.max(now, getTimestamp(version) + 1);
+  return createVersion(timestamp, installationId);
+}
+
+export function isValidVersion(value) {
+  return typeof value === 'string' && VERSION_PATTERN.test(value);
+}
