@@ -1,0 +1,10 @@
+import {MARKER_SIZE, buildMarkerSvg} from '../../theme/artwork/marker_sets';
+import {Artwork} from './artwork';
+
+/** The marker of markerSet, a catalog item. The height follows from width. */
+export function MarkerArt({markerSet, width = MARKER_SIZE.width}) {
+  const height = (width * MARKER_SIZE.height) / MARKER_SIZE.width;
+  return (
+    <Artwork svg={buildMarkerSvg(markerSet)} width={width} height={height} />
+  );
+}
