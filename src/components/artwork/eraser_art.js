@@ -1,4 +1,4 @@
-import {ERASER_SIZE, buildEraserSvg} from '../../theme/artwork/marker_sets';
+import {ERASER_SIZE, buildEraserSvg} from '../../theme/artwork/erasers';
 import {Artwork} from './artwork';
 
 /** The eraser of markerSet, a catalog item. The height follows from width. */

@@ -1,4 +1,4 @@
-import {MARKER_SIZE, buildMarkerSvg} from '../../theme/artwork/marker_sets';
+import {MARKER_SIZE, buildMarkerSvg} from '../../theme/artwork/markers';
 import {Artwork} from './artwork';
 
 /** The marker of markerSet, a catalog item. The height follows from width. */

@@ -10,7 +10,7 @@ import {createRandom} from './random';
 import {getRelativeCirclePath} from './svg';
 
 const ERASER_SMEARS = [
-  [20, 52, 'q80 -34 170 -8'],
+  [30, 52, 'q80 -34 170 -8'],
   [150, 138, 'q70 -26 160 6'],
   [50, 218, 'q60 -30 140 -22'],
 ];
@@ -18,8 +18,8 @@ const ERASER_SMEARS = [
 function scatterSpecks(count, tileSize) {
   const getRandom = createRandom('dust');
   return Array.from({length: count}, () => [
-    Math.round(getRandom(0, tileSize)),
-    Math.round(getRandom(0, tileSize)),
+    Math.round(getRandom(3, tileSize)),
+    Math.round(getRandom(3, tileSize)),
     getDashPath(getRandom(0.2, 1.6), getRandom(0, 180)),
   ]);
 }

@@ -35,12 +35,22 @@ export function strokePath(pathData, color, lineWidth, opacity = 1) {
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${lineWidth}" stroke-opacity="${opacity}" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
-export function fillRect(
-  [x, y, width, height, radius = 0],
-  color,
-  opacity = 1,
-) {
-  return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${color}" fill-opacity="${opacity}"/>`;
+export function fillRect(rect, color, opacity) {
+  return fillPath(getRectPath(rect), color, opacity);
+}
+
+export function getRectPath([x, y, width, height, radius = 0]) {
+  if (radius === 0) {
+    return `M${x} ${y}h${width}v${height}H${x}Z`;
+  }
+  const arc = `a${radius} ${radius} 0 0 1`;
+  return (
+    `M${x + radius} ${y}` +
+    `H${x + width - radius}${arc} ${radius} ${radius}` +
+    `V${y + height - radius}${arc} ${-radius} ${radius}` +
+    `H${x + radius}${arc} ${-radius} ${-radius}` +
+    `V${y + radius}${arc} ${radius} ${-radius}Z`
+  );
 }
 
 /** Returns the path data of circles, each given as [x, y, radius]. */
