@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {CROSSED_TEXT_OPACITY} from '../../theme/artwork/strokes';
 import {TYPOGRAPHY} from '../../theme/tokens';
 import {CrossingStrokes} from './crossing_strokes';
 
@@ -50,5 +51,5 @@ export function MarkerText({
 const styles = StyleSheet.create({
   container: {alignSelf: 'flex-start', flexShrink: 1, maxWidth: '100%'},
   text: {...TYPOGRAPHY.note, textAlign: 'left'},
-  crossed: {opacity: 0.68},
+  crossed: {opacity: CROSSED_TEXT_OPACITY},
 });

@@ -83,16 +83,11 @@ function drawBubbles(geometry) {
   ]);
 }
 
-function drawIceCrystals(geometry) {
+function drawIceGlints(geometry) {
   return drawContours(geometry, {color: HIGHLIGHT_COLOR}, [
-    {inset: 0.28, thickness: 0.56, dashes: [DOT, 0.42, 0.3, 0.5], opacity: 0.9},
-    {
-      inset: 0.72,
-      thickness: 0.15,
-      dashes: [DOT, 1.3, DOT, 2.1],
-      color: '#7FA5DC',
-      opacity: 0.7,
-    },
+    {inset: 0.55, thickness: 0.86, color: '#8DB6F0', opacity: 0.28},
+    {inset: 0.4, thickness: 0.2, dashes: [3.2, 0.5, 0.6, 0.5, DOT, 4.4]},
+    {inset: 0.7, thickness: 0.13, dashes: [DOT, 1.3, DOT, 2.1]},
   ]);
 }
 
@@ -152,7 +147,7 @@ export const DECORATION_RENDERERS = {
 /** Details that belong to one frame id, drawn over its decoration. */
 export const DETAIL_RENDERERS = {
   teal: drawBubbles,
-  frost: drawIceCrystals,
+  frost: drawIceGlints,
   steel: drawScrews,
   porcelain: drawPinstripes,
   copper: drawRivets,

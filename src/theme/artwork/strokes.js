@@ -12,6 +12,8 @@ import {
 const BASE_LINE_HEIGHT = 29;
 /** The middle of the lowercase letters, as a fraction of the line height. */
 const STROKE_CENTER_RATIO = 0.56;
+/** The lowest opacity at which every color keeps 3:1 on every theme. */
+export const CROSSED_TEXT_OPACITY = 0.75;
 export const UNDERLINE_HEIGHT = 10;
 
 /** Returns the points of a slightly tilted and bowed line along the x axis. */
