@@ -4,9 +4,9 @@
 -->
 <data-extraction-rules>
     <cloud-backup>
-        <include domain="database" path="." />
+        <include domain="file" path="async-storage" />
     </cloud-backup>
     <device-transfer>
-        <include domain="database" path="." />
+        <include domain="file" path="async-storage" />
     </device-transfer>
 </data-extraction-rules>
