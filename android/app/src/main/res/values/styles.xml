@@ -1,0 +1,18 @@
+<resources>
+    <style name="WidgetButton">
+        <item name="android:layout_height">match_parent</item>
+        <item name="android:background">@drawable/widget_ripple</item>
+        <item name="android:scaleType">center</item>
+    </style>
+
+    <style name="WidgetPageLabel">
+        <item name="android:layout_width">wrap_content</item>
+        <item name="android:fontFamily">sans-serif-medium</item>
+        <item name="android:fontFeatureSettings">tnum</item>
+        <item name="android:maxLines">1</item>
+    </style>
+
+    <style name="PickerContent">
+        <item name="android:layout_width">match_parent</item>
+    </style>
+</resources>

@@ -1,0 +1,12 @@
+<shortcuts xmlns:android="http://schemas.android.com/apk/res/android">
+    <shortcut
+        android:icon="@drawable/ic_shortcut_new_note"
+        android:shortcutId="new_note"
+        android:shortcutShortLabel="@string/new_note">
+        <intent
+            android:action="android.intent.action.VIEW"
+            android:data="squeaky://new-note"
+            android:targetClass="com.squeakyboards.app.MainActivity"
+            android:targetPackage="com.squeakyboards.app" />
+    </shortcut>
+</shortcuts>
