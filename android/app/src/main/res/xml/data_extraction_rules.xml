@@ -4,9 +4,9 @@
 -->
 <data-extraction-rules>
     <cloud-backup>
-        <include domain="file" path="async-storage" />
+        <include domain="database" path="." />
     </cloud-backup>
     <device-transfer>
-        <include domain="file" path="async-storage" />
+        <include domain="database" path="." />
     </device-transfer>
 </data-extraction-rules>
