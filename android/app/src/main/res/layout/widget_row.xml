@@ -16,10 +16,8 @@
         android:scaleType="centerInside" />
 
     <LinearLayout
-        android:layout_width="0dp"
+        android:layout_width="wrap_content"
         android:layout_height="wrap_content"
-        android:layout_weight="1"
-        android:importantForAccessibility="noHideDescendants"
         android:orientation="vertical">
 
         <ImageView
@@ -29,12 +27,11 @@
             android:importantForAccessibility="no" />
 
         <TextView
-            android:id="@+id/row_board_name"
-            android:layout_width="wrap_content"
-            android:layout_height="wrap_content"
-            android:layout_marginLeft="@dimen/widget_text_inset"
-            android:ellipsize="end"
-            android:includeFontPadding="false"
-            android:maxLines="1" />
+            android:id="@+id/row_board_name_below"
+            style="@style/WidgetBoardName" />
     </LinearLayout>
+
+    <TextView
+        android:id="@+id/row_board_name_beside"
+        style="@style/WidgetBoardName" />
 </LinearLayout>

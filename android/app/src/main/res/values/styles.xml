@@ -12,6 +12,16 @@
         <item name="android:maxLines">1</item>
     </style>
 
+    <style name="WidgetBoardName">
+        <item name="android:layout_width">wrap_content</item>
+        <item name="android:layout_height">wrap_content</item>
+        <item name="android:layout_marginLeft">@dimen/widget_text_inset</item>
+        <item name="android:ellipsize">end</item>
+        <item name="android:importantForAccessibility">no</item>
+        <item name="android:includeFontPadding">false</item>
+        <item name="android:maxLines">1</item>
+    </style>
+
     <style name="PickerContent">
         <item name="android:layout_width">match_parent</item>
     </style>
