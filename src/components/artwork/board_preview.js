@@ -49,7 +49,7 @@ export function BoardPreview({
   const contentStyle = {
     paddingHorizontal: fontSize * 0.75,
     paddingTop: fontSize * 0.45,
-    paddingBottom: fontSize * (showsTools ? 0.6 : 0.2),
+    paddingBottom: fontSize * (showsTools ? 1.1 : 0.2),
   };
   const titleStyle = {
     color: look.inkColor,

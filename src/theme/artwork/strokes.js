@@ -12,7 +12,7 @@ import {
 const BASE_LINE_HEIGHT = 29;
 /** The middle of the lowercase letters, as a fraction of the line height. */
 const STROKE_CENTER_RATIO = 0.56;
-/** The lowest opacity at which every color keeps 3:1 on every theme. */
+/** At this opacity, every color keeps a contrast of 3:1 on every theme. */
 export const CROSSED_TEXT_OPACITY = 0.75;
 export const UNDERLINE_HEIGHT = 10;
 
@@ -87,14 +87,14 @@ function drawDouble(length, color, getRandom) {
 }
 
 function drawScribble(length, color, getRandom) {
-  const segmentCount = 2 * Math.ceil(length / 13) + 1;
-  const slant = Math.min(9, length / 2);
+  const segmentCount = 2 * Math.ceil(length / 30) + 1;
+  const slant = Math.min(26, length / 2);
   const points = Array.from({length: segmentCount + 1}, (_, index) => {
     const x = (index / segmentCount) * (length - slant) + getRandom(-1, 1);
-    const amplitude = getRandom(2.4, 4.6);
+    const amplitude = getRandom(2, 3.6);
     return index % 2 === 0 ? [x, amplitude] : [x + slant, -amplitude];
   });
-  return strokePath(getPolylinePath(points), color, 1.5, 0.95);
+  return strokePath(getPolylinePath(points), color, 1.4, 0.9);
 }
 
 /** Each function draws its style from the origin along the x axis. */
@@ -119,18 +119,17 @@ export function drawStroke({strokeStyle, seed, color, x, y, length, scale}) {
 
 /** Returns the strokes that cross off lines, each {x, y, width, height}. */
 export function buildCrossingSvg({size, lines, strokeStyle, seed, color}) {
-  const strokes = lines.map((line, lineIndex) => {
-    const scale = line.height / BASE_LINE_HEIGHT;
-    return drawStroke({
+  const strokes = lines.map((line, lineIndex) =>
+    drawStroke({
       strokeStyle,
       seed: `${lineIndex}:${seed}`,
       color,
       x: line.x - 2,
       y: line.y + line.height * STROKE_CENTER_RATIO,
       length: line.width + 7,
-      scale,
-    });
-  });
+      scale: line.height / BASE_LINE_HEIGHT,
+    }),
+  );
   return buildSvg(size, strokes);
 }
 
