@@ -14,7 +14,11 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.js'],
-  testTimeout: 60000,
+  testTimeout: 30000,
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/jest_setup.js'],
   transform: {'\\.mjs$': 'babel-jest'},

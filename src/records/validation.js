@@ -57,10 +57,6 @@ export const isValidSettings = createValidator(['id'], {
   notifyChecked: value => typeof value === 'boolean',
 });
 
-export function isValidBoardTombstone(value) {
+export function isValidTombstone(value) {
   return isText(value?.id) && isValidVersion(value.purgedVersion);
-}
-
-export function isValidNoteTombstone(value) {
-  return isValidBoardTombstone(value) && isText(value.boardId);
 }

@@ -6,9 +6,6 @@
 const TIMESTAMP_LENGTH = 13;
 const VERSION_PATTERN = /^\d{13}-[0-9a-f]{8}$/;
 
-/** The version of a default value, which any edit supersedes. */
-export const INITIAL_VERSION = '0000000000000-00000000';
-
 export function createVersion(timestamp, installationId) {
   const digits = String(timestamp).padStart(TIMESTAMP_LENGTH, '0');
   return `${digits}-${installationId.slice(0, 8)}`;
