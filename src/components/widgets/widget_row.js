@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
   pressed: {opacity: 0.6},
   labels: {flex: 1},
-  text: {fontSize: 15, lineHeight: 20},
+  text: {fontSize: 14.5, lineHeight: 20},
   compactText: {fontSize: 13, lineHeight: 17},
   boardName: {fontSize: 11, lineHeight: 13, textAlign: 'left'},
   compactBoardName: {fontSize: 9, lineHeight: 11, marginTop: -1},
