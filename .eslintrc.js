@@ -57,7 +57,7 @@ module.exports = {
   ignorePatterns: ['/server/', '/build/', '/vendor/', 'Pods/', '*.d.ts'],
   overrides: [
     {
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       rules: {'no-console': 'error', ...hermesRules, ...restrictImports()},
     },
     {

@@ -41,7 +41,7 @@ describe('a new note', () => {
   it('can have 200 emoji', async () => {
     const {editor} = await typeNewNote('🍋'.repeat(200));
 
-    expect(editor.canSave).toBe(true);
+    expect(editor.saveDraft()).toBe(true);
   });
 
   it('keeps over-long text uncut', async () => {

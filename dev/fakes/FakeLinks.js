@@ -6,8 +6,12 @@ export class FakeLinks extends FakeEmitter {
     this.initialUrl = initialUrl;
   }
 
-  async getInitialUrl() {
-    return this.initialUrl;
+  subscribe(listener) {
+    if (this.initialUrl) {
+      listener(this.initialUrl);
+      this.initialUrl = null;
+    }
+    return super.subscribe(listener);
   }
 
   openUrl(url) {

@@ -16,6 +16,8 @@ export const Editor = Base.named('Editor')
     /** A locked color that takes effect once Plus is bought. */
     lockedColorId: null,
     newNoteDraft: {text: '', colorId: DEFAULT_COLOR_ID},
+    isBlankRefused: false,
+    lastAddedNote: null,
   }))
   .views(self => ({
     get board() {
@@ -53,8 +55,8 @@ export const Editor = Base.named('Editor')
       );
     },
 
-    get canSave() {
-      return self.lines.length > 0 && self.limitError === null;
+    get error() {
+      return self.isBlankRefused ? 'Write something first.' : self.limitError;
     },
 
     get hasUnsavedText() {
@@ -77,6 +79,7 @@ export const Editor = Base.named('Editor')
         ? DEFAULT_COLOR_ID
         : colorId;
       self.lockedColorId = null;
+      self.isBlankRefused = false;
     }
 
     /** Omits untouched fields, so that a concurrent edit of them holds. */
@@ -103,15 +106,18 @@ export const Editor = Base.named('Editor')
       } else {
         const note = {...(self.storedNote ?? self.originalNote), ...fields};
         eraseStoredNote();
-        self.board.addNotes([{...note, isCrossed: note.crossedAt !== null}]);
+        [self.originalNote] = self.board.addNotes([
+          {...note, isCrossed: note.crossedAt !== null},
+        ]);
       }
-      setDraft(null, self.newNoteDraft);
+      setDraft(self.storedNote, self.storedNote);
     }
 
     function saveNewNotes() {
-      self.board.addNotes(
+      const notes = self.board.addNotes(
         self.lines.map(line => ({...line, colorId: self.colorId})),
       );
+      self.lastAddedNote = notes.at(-1);
       self.root.boards.selectBoard(self.board.id);
       self.text = '';
     }
@@ -135,6 +141,7 @@ export const Editor = Base.named('Editor')
 
       setText(text) {
         self.text = text;
+        self.isBlankRefused = false;
       },
 
       selectBoard(boardId) {
@@ -150,20 +157,23 @@ export const Editor = Base.named('Editor')
         }
       },
 
+      /** Returns whether the draft was valid and is now saved. */
       saveDraft() {
-        if (!self.canSave) {
-          return;
+        self.isBlankRefused = self.lines.length === 0;
+        if (self.error) {
+          return false;
         }
         if (self.originalNote) {
           saveExistingNote();
         } else {
           saveNewNotes();
         }
+        return true;
       },
 
       eraseNote() {
         eraseStoredNote();
-        setDraft(null, self.newNoteDraft);
+        self.text = self.originalNote.text;
       },
 
       closeEditor() {

@@ -18,8 +18,8 @@ export const Links = Base.named('Links')
     consumeLink() {
       const link = self.pendingLink;
       self.pendingLink = null;
-      self.root.boards.selectBoard(link.boardId);
-      if (link.type === 'newNote') {
+      self.root.boards.selectBoard(link?.boardId);
+      if (link?.type === 'newNote') {
         self.root.editor.openNewNote();
       }
       return link;

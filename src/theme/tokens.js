@@ -47,8 +47,17 @@ export const TYPOGRAPHY = {
   title: {fontFamily: FONTS.markerBold, fontSize: 30, lineHeight: 40},
 };
 
-export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const SPACING = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  section: 20,
+  xl: 24,
+  xxl: 32,
+};
 export const RADII = {control: 12, card: 16, sheet: 28, pill: 999};
 
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
+export const MAX_BOARD_WIDTH = 820;

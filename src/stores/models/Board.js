@@ -49,8 +49,13 @@ export const Board = Base.named('Board')
       return self.notes.filter(note => note.crossedAt !== null);
     },
 
-    get openNoteCount() {
-      return self.notes.length - self.crossedNotes.length;
+    /** The open-note count, in the user's words. */
+    get summary() {
+      const openCount = self.notes.length - self.crossedNotes.length;
+      if (openCount > 0) {
+        return `${openCount} to do`;
+      }
+      return self.notes.length > 0 ? 'All done' : 'Nothing to do';
     },
 
     getNote(noteId) {

@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../theme/tokens';
+import {IconButton} from '../controls/icon_button';
+
+export const BoardToolbar = observer(function BoardToolbar({board}) {
+  const {navigate} = useNavigation();
+  const color = board.look.inkColor;
+  return (
+    <View style={styles.toolbar}>
+      <IconButton
+        icon={LayoutGrid}
+        label="Boards"
+        color={color}
+        onPress={() => navigate('Boards')}
+      />
+      <View style={styles.spacer} />
+      <IconButton
+        icon={Settings}
+        label="Settings"
+        color={color}
+        onPress={() => navigate('Settings')}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  toolbar: {flexDirection: 'row', paddingHorizontal: SPACING.sm},
+  spacer: {flex: 1},
+});

@@ -1,0 +1,18 @@
+import {observer} from 'mobx-react-lite';
+import {useStore} from '../store_context';
+import {Banner} from './banner';
+
+export const WriteFailureBanner = observer(function WriteFailureBanner({
+  style,
+}) {
+  const {hasWriteFailed} = useStore();
+  if (!hasWriteFailed) {
+    return null;
+  }
+  return (
+    <Banner
+      message="Your latest changes aren’t saved yet. Squeaky keeps trying; freeing up storage may help."
+      style={style}
+    />
+  );
+});

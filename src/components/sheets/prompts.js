@@ -1,0 +1,49 @@
+import {getSheetStack, SheetManager} from 'react-native-actions-sheet';
+import {MAX_BOARD_NAME_LENGTH} from '../../utils/limits';
+import {getNameError} from '../../utils/text';
+
+/** Each function shows a sheet and resolves to undefined if it is dismissed. */
+
+function showSheet(sheetId, payload) {
+  return SheetManager.show(sheetId, {payload, context: 'global'});
+}
+
+/** Takes {title, message, confirmLabel, cancelLabel, isDestructive}; resolves to true. */
+export function confirmAction(options) {
+  return showSheet('confirm', options);
+}
+
+/** Takes {title, items}, each item an id with Row props; resolves to the chosen id. */
+export function chooseMenuItem(options) {
+  return showSheet('menu', options);
+}
+
+/**
+ * Takes {title, message, label, initialText, submitLabel, getError, inputProps};
+ * resolves to the normalized text, once getError(text) returns null for it.
+ */
+export function promptText(options) {
+  return showSheet('prompt', options);
+}
+
+export function promptBoardName({title, initialText}) {
+  return promptText({
+    title,
+    initialText,
+    label: 'Board name',
+    getError: name => getNameError(name, MAX_BOARD_NAME_LENGTH),
+  });
+}
+
+/** Resolves to {needsPlus: true} if the user chose a locked color. */
+export function showNoteEditor() {
+  return showSheet('note-editor');
+}
+
+/** Dismisses every sheet but the note editor, and resolves once they are gone. */
+export function hideDialogs() {
+  const dialogs = getSheetStack().filter(({id}) => id !== 'note-editor');
+  return Promise.all(
+    dialogs.map(({id, context}) => SheetManager.hide(id, {context})),
+  );
+}

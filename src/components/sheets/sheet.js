@@ -1,0 +1,59 @@
+import {StyleSheet} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {MAX_CONTENT_WIDTH, RADII, SPACING} from '../../theme/tokens';
+import {useColors} from '../../theme/use_colors';
+import {AppText} from '../controls/app_text';
+
+const BACKDROP_PROPS = {role: 'button', 'aria-label': 'Close'};
+
+export function Sheet(props) {
+  const colors = useColors();
+  return (
+    <ActionSheet
+      {...props}
+      gestureEnabled
+      defaultOverlayOpacity={0.45}
+      backdropProps={BACKDROP_PROPS}
+      containerStyle={[styles.sheet, {backgroundColor: colors.card}]}
+      indicatorStyle={[
+        styles.indicator,
+        {backgroundColor: colors.secondaryText},
+      ]}
+    />
+  );
+}
+
+/** A sheet with a title and an optional message above its scrolling content. */
+export function DialogSheet({title, message, children, ...props}) {
+  return (
+    <Sheet {...props}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.dialog}>
+        <AppText
+          role="heading"
+          variant="headline"
+          align="center"
+          numberOfLines={3}>
+          {title}
+        </AppText>
+        {message && (
+          <AppText variant="callout" tone="secondaryText" align="center">
+            {message}
+          </AppText>
+        )}
+        {children}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  indicator: {width: 38, height: 5, marginTop: SPACING.sm, opacity: 0.3},
+  dialog: {gap: SPACING.md, padding: SPACING.section, paddingTop: SPACING.md},
+});

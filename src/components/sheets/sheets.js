@@ -1,0 +1,10 @@
+import {registerSheet} from 'react-native-actions-sheet';
+import {ConfirmSheet} from './confirm_sheet';
+import {MenuSheet} from './menu_sheet';
+import {NoteEditorSheet} from './note_editor/note_editor_sheet';
+import {PromptSheet} from './prompt_sheet';
+
+registerSheet('confirm', ConfirmSheet);
+registerSheet('menu', MenuSheet);
+registerSheet('note-editor', NoteEditorSheet);
+registerSheet('prompt', PromptSheet);

@@ -1,0 +1,11 @@
+import {createContext, useContext} from 'react';
+
+export const StoreContext = createContext(null);
+
+export function useStore() {
+  return useContext(StoreContext);
+}
+
+export function useServices() {
+  return useStore().services;
+}

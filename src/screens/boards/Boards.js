@@ -1,0 +1,56 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
+import {BoardRow} from '../../components/cells/board_row';
+import {Row} from '../../components/cells/row';
+import {Card} from '../../components/layout/card';
+import {ReorderableList} from '../../components/layout/reorderable_list';
+import {useContentPadding} from '../../components/layout/screen';
+import {WriteFailureBanner} from '../../components/layout/write_failure_banner';
+import {useStore} from '../../components/store_context';
+import {SPACING} from '../../theme/tokens';
+import {showBoardMenu} from './board_menu';
+
+export const BoardsScreen = observer(function BoardsScreen({navigation}) {
+  const store = useStore();
+  const {boards, erased} = store;
+  const padding = useContentPadding();
+
+  function openBoard(board) {
+    boards.selectBoard(board.id);
+    navigation.popTo('BoardPager');
+  }
+
+  return (
+    <ReorderableList
+      data={boards.liveBoards}
+      onMove={boards.moveBoard}
+      contentContainerStyle={padding}
+      renderItem={({item, index}) => (
+        <BoardRow
+          board={item}
+          index={index}
+          onOpen={openBoard}
+          onOpenMenu={board => showBoardMenu(store, board)}
+        />
+      )}
+      ListHeaderComponent={<WriteFailureBanner style={styles.banner} />}
+      ListFooterComponent={
+        <Card style={styles.links}>
+          <Row
+            icon={Eraser}
+            title="Recently Erased"
+            value={erased.unsortedRecords.length}
+            hasChevron
+            onPress={() => navigation.navigate('RecentlyErased')}
+          />
+        </Card>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: {marginBottom: SPACING.md},
+  links: {marginTop: SPACING.section},
+});

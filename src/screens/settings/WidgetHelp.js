@@ -1,0 +1,5 @@
+import {Screen} from '../../components/layout/screen';
+
+export function WidgetHelpScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,72 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {SheetProvider} from 'react-native-actions-sheet';
+import {BackButton} from '../../components/header/back_button';
+import {NewBoardButton} from '../../components/header/new_board_button';
+import '../../components/sheets/sheets';
+import {TYPOGRAPHY} from '../../theme/tokens';
+import {useColors} from '../../theme/use_colors';
+import {BoardPagerScreen} from '../boards/BoardPager';
+import {BoardsScreen} from '../boards/Boards';
+import {RecentlyErasedScreen} from '../erased/RecentlyErased';
+import {SettingsScreen} from '../settings/Settings';
+import {WidgetHelpScreen} from '../settings/WidgetHelp';
+
+const Stack = createNativeStackNavigator();
+
+const renderBackButton = () => <BackButton />;
+const renderNewBoardButton = () => <NewBoardButton />;
+
+function createNavigationTheme(colors) {
+  return {
+    ...DefaultTheme,
+    dark: colors.isDark,
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+    },
+  };
+}
+
+export function RootStack() {
+  const colors = useColors();
+  const screenOptions = {
+    headerLeft: renderBackButton,
+    headerShadowVisible: false,
+    headerTitleAlign: 'center',
+    headerTitleStyle: TYPOGRAPHY.headline,
+    statusBarStyle: colors.isDark ? 'light' : 'dark',
+  };
+  return (
+    <NavigationContainer theme={createNavigationTheme(colors)}>
+      <SheetProvider>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen
+            name="BoardPager"
+            component={BoardPagerScreen}
+            options={{title: 'Squeaky', headerShown: false}}
+          />
+          <Stack.Screen
+            name="Boards"
+            component={BoardsScreen}
+            options={{headerRight: renderNewBoardButton}}
+          />
+          <Stack.Screen
+            name="RecentlyErased"
+            component={RecentlyErasedScreen}
+            options={{title: 'Recently Erased'}}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen
+            name="WidgetHelp"
+            component={WidgetHelpScreen}
+            options={{title: 'Widgets'}}
+          />
+        </Stack.Navigator>
+      </SheetProvider>
+    </NavigationContainer>
+  );
+}

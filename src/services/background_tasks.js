@@ -1,0 +1,27 @@
+import {AppRegistry} from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
+
+const WIDGET_TASK_NAME = 'SqueakyWidgetActions';
+const FETCH_CONFIG = {
+  minimumFetchInterval: 15,
+  enableHeadless: true,
+  startOnBoot: true,
+  stopOnTerminate: false,
+};
+
+export const backgroundTasks = {
+  /** Runs handler at each background refresh, and after an Android widget tap. */
+  registerHandler(handler) {
+    const finishTask = taskId => BackgroundFetch.finish(taskId);
+    const runTask = taskId => handler().finally(() => finishTask(taskId));
+
+    AppRegistry.registerHeadlessTask(WIDGET_TASK_NAME, () => () => handler());
+    BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
+      timeout ? finishTask(taskId) : runTask(taskId),
+    );
+    // configure rejects when the user has turned background refresh off.
+    BackgroundFetch.configure(FETCH_CONFIG, runTask, finishTask).catch(
+      () => {},
+    );
+  },
+};
