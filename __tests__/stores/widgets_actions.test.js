@@ -12,7 +12,6 @@ import {readWidgetRow, tapWidgetRow} from '../widgets/support';
 let store, services, board, rice;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   ({store, board} = await startStoreWithNotes({openNotes: ['Rice', 'Basil']}));
   await store.widgets.flushSnapshot();
   services = store.services;

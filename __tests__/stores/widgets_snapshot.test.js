@@ -8,7 +8,6 @@ import {readSnapshot, readWidgetRow} from '../widgets/support';
 let store, services, board, rice, writeSnapshot;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   ({store, board} = await startStoreWithNotes({openNotes: ['Rice', 'Basil']}));
   await store.widgets.flushSnapshot();
   services = store.services;

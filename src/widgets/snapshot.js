@@ -1,6 +1,8 @@
 import {getTimestamp} from '../records/versions';
-import {CATALOG, getLookItem, getMarkerColor} from '../theme/catalog';
+import {CATALOG, DEFAULT_COLOR_ID, getMarkerColor} from '../theme/catalog';
 import {SNAPSHOT_FORMAT_VERSION} from './file_formats';
+
+const COLOR_IDS = new Set(CATALOG.color.map(color => color.id));
 
 /** Returns the contents of snapshot.json for boards ({id, name, look, notes}). */
 export function buildSnapshot(boards) {
@@ -34,7 +36,7 @@ function buildNote(note) {
   return {
     id: note.id,
     text: note.text,
-    colorId: getLookItem('color', note.colorId).id,
+    colorId: COLOR_IDS.has(note.colorId) ? note.colorId : DEFAULT_COLOR_ID,
     isCrossed: note.crossedAt !== null,
     timestamp: getTimestamp(note.versions.crossedAt),
   };
