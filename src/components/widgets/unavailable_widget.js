@@ -1,7 +1,8 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {DEFAULT_THEME_ID, resolveLook} from '../../theme/catalog';
+import {Touchable} from '../controls/touchable';
 import {WidgetMessage} from './widget_message';
 import {WidgetSurface} from './widget_surface';
 
@@ -20,9 +21,9 @@ const MESSAGES = {
 export function UnavailableWidget({status, size, onPress}) {
   return (
     <WidgetSurface size={size}>
-      <Pressable role="link" onPress={onPress} style={styles.link}>
+      <Touchable role="link" onPress={onPress} style={styles.link}>
         <WidgetMessage {...MESSAGES[status]} look={DEFAULT_LOOK} />
-      </Pressable>
+      </Touchable>
     </WidgetSurface>
   );
 }

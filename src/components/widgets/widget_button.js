@@ -1,22 +1,18 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Touchable} from '../controls/touchable';
 
 /** A round header button. When disabled it is dimmed and keeps its position. */
 export function WidgetButton({icon: Icon, label, color, isDisabled, onPress}) {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={({pressed}) => [
-        styles.button,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}>
+      style={styles.button}>
       <View style={[styles.circle, {backgroundColor: `${color}22`}]}>
         <Icon size={17} strokeWidth={2.75} color={color} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -29,6 +25,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pressed: {opacity: 0.6},
-  disabled: {opacity: 0.3},
 });

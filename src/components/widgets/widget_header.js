@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 import {FONTS} from '../../theme/tokens';
+import {Touchable} from '../controls/touchable';
 import {WidgetButton} from './widget_button';
 import {WidgetPageLabel} from './widget_page_label';
 
@@ -19,17 +20,14 @@ export function WidgetHeader({
   const showsNewNote = !(isSmall && showsArrows);
   return (
     <View style={[styles.header, isSmall && styles.smallHeader]}>
-      <Pressable
-        role="link"
-        onPress={onOpenBoard}
-        style={({pressed}) => [styles.titleLink, pressed && styles.pressed]}>
+      <Touchable role="link" onPress={onOpenBoard} style={styles.titleLink}>
         <Text
           numberOfLines={1}
           allowFontScaling={false}
           style={[styles.title, isSmall && styles.smallTitle, {color}]}>
           {page.title}
         </Text>
-      </Pressable>
+      </Touchable>
       {showsArrows && (
         <PageArrows
           page={page}
@@ -91,5 +89,4 @@ const styles = StyleSheet.create({
   smallTitle: {fontSize: 15},
   arrows: {flexDirection: 'row', alignItems: 'center'},
   pageLabel: {fontSize: 12, textAlign: 'center'},
-  pressed: {opacity: 0.6},
 });

@@ -1,19 +1,20 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 import {MarkerText} from '../artwork/marker_text';
+import {Touchable} from '../controls/touchable';
 
 /** One note. isCompact fits the text and the board's name in a 29 pt row. */
 export function WidgetRow({row, look, isCompact, onPress}) {
   const {noteId, text, color, isCrossed, boardName} = row;
   const Checkbox = isCrossed ? SquareCheckBig : Square;
   return (
-    <Pressable
+    <Touchable
       role="checkbox"
       aria-checked={isCrossed}
       aria-label={boardName === null ? text : `${text}, ${boardName}`}
       onPress={onPress}
-      style={({pressed}) => [styles.row, pressed && styles.pressed]}>
+      style={styles.row}>
       <Checkbox size={18} color={color} />
       <View style={styles.labels}>
         <MarkerText
@@ -39,13 +40,12 @@ export function WidgetRow({row, look, isCompact, onPress}) {
           </Text>
         )}
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
-  pressed: {opacity: 0.6},
   labels: {flex: 1},
   text: {fontSize: 14.5, lineHeight: 20},
   compactText: {fontSize: 13, lineHeight: 17},

@@ -4,14 +4,14 @@ import {CATALOG, resolveLook} from '../../theme/catalog';
 import {SPACING} from '../../theme/tokens';
 import {BoardSurface} from '../artwork/board_surface';
 
-export const WIDGET_DIMENSIONS = {
+const WIDGET_DIMENSIONS = {
   small: {width: 170, height: 170},
   medium: {width: 364, height: 170},
   large: {width: 364, height: 382},
 };
 
 /** Returns the scale, at most 1, at which the widest widget fits the window. */
-export function useWidgetScale() {
+function useWidgetScale() {
   const availableWidth = useWindowDimensions().width - 2 * SPACING.lg;
   return Math.min(availableWidth / WIDGET_DIMENSIONS.medium.width, 1);
 }
