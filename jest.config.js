@@ -17,6 +17,7 @@ module.exports = {
   testTimeout: 30000,
   fakeTimers: {
     enableGlobally: true,
+    now: new Date(2027, 0, 8, 12).getTime(),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],

@@ -1,4 +1,8 @@
+import {runTeardowns} from './teardown';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+afterEach(runTeardowns);

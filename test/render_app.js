@@ -3,7 +3,8 @@ import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 import {App} from '../src/screens/App';
-import {startStore} from './stores';
+import {addNotes, startStore} from './stores';
+import {addTeardown} from './teardown';
 
 /** Longer than any sheet, screen or eraser transition. */
 const TRANSITION_MS = 500;
@@ -13,11 +14,16 @@ function FakePager({ref, ...props}) {
   return <View testID="pager" {...props} />;
 }
 
-// The sheet library keeps its open sheets in module state.
-afterEach(async () => {
-  await act(async () => SheetManager.hideAll());
+async function unmountApp(view, store) {
+  // The sheet library keeps its open sheets in module state.
+  await act(async () => {
+    // An unsaved edit would open the discard sheet.
+    store.editor.setText(store.editor.originalNote?.text ?? '');
+    SheetManager.hideAll();
+  });
   await advanceTime();
-});
+  view.unmount();
+}
 
 /** Returns a started store with the services that only screens need. */
 export function startAppStore(serviceOverrides) {
@@ -32,9 +38,16 @@ export function startAppStore(serviceOverrides) {
 /** Renders the whole app on store, or on a fresh install, and returns the store. */
 export async function renderApp(store) {
   const appStore = store ?? (await startAppStore());
-  render(<App store={appStore} />);
+  const view = render(<App store={appStore} />);
+  addTeardown(() => unmountApp(view, appStore));
   await advanceTime();
   return appStore;
+}
+
+export async function renderAppWithNotes(noteTexts) {
+  const store = await startAppStore();
+  addNotes(store.boards.currentBoard, noteTexts);
+  return renderApp(store);
 }
 
 export function advanceTime(durationMs = TRANSITION_MS) {

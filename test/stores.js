@@ -1,16 +1,11 @@
 import {destroy, isAlive} from 'mobx-state-tree';
 import {createRootStore} from '../src/stores/Root';
 import {createTestServices} from './services';
-
-const startedStores = [];
-
-afterEach(() => {
-  startedStores.splice(0).filter(isAlive).forEach(destroy);
-});
+import {addTeardown} from './teardown';
 
 /** Destroys store, and with it its timers and listeners, after the test. */
 export function trackStore(store) {
-  startedStores.push(store);
+  addTeardown(() => isAlive(store) && destroy(store));
   return store;
 }
 

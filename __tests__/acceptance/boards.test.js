@@ -5,10 +5,11 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  renderAppWithNotes,
   startAppStore,
   swipeToPage,
 } from '../../test/render_app';
-import {addNotes, getBoardNames} from '../../test/stores';
+import {getBoardNames} from '../../test/stores';
 
 it('acceptance 1: a fresh install shows one empty board, "My board"', async () => {
   const store = await renderApp();
@@ -32,12 +33,10 @@ it('acceptance 2: a new note is open, a tap crosses it and another reopens it', 
 });
 
 it('acceptance 3: the eraser clears crossed notes and undo brings them back', async () => {
-  const store = await startAppStore();
-  addNotes(store.boards.currentBoard, {
+  await renderAppWithNotes({
     openNotes: ['Rice'],
     crossedNotes: ['Basil', 'Tea'],
   });
-  await renderApp(store);
 
   await pressButton('Erase crossed-off notes');
   expect(getVisibleNoteTexts()).toEqual(['Rice']);
@@ -47,9 +46,7 @@ it('acceptance 3: the eraser clears crossed notes and undo brings them back', as
 });
 
 it('acceptance 4: a restored note returns to its board, open', async () => {
-  const store = await startAppStore();
-  addNotes(store.boards.currentBoard, {crossedNotes: ['Basil']});
-  await renderApp(store);
+  await renderAppWithNotes({crossedNotes: ['Basil']});
   await pressButton('Erase crossed-off notes');
 
   await pressButton('Boards');

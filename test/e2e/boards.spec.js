@@ -135,7 +135,9 @@ test('Return saves a note and leaves the editor open for the next', async ({
 });
 
 test('a new note on a long board is scrolled into view', async ({page}) => {
-  const lines = Array.from({length: 80}, (_, index) => `Note ${index + 1}`);
+  const lines = Array.from({length: 200}, (_, index) =>
+    'Long note '.repeat(1 + (index % 7)),
+  );
   await openPreview(page);
   await addNote(page, lines.join('\n'));
   await page.reload();

@@ -1,11 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
+import {View} from 'react-native';
 import {LinearTransition} from 'react-native-reanimated';
 import {isLive} from '../../records/merge';
 import {ReorderableList} from '../layout/reorderable_list';
 import {useStore} from '../store_context';
 import {EmptyBoard} from './empty_board';
 import {NoteRow} from './note_row';
+import {useRowLayout} from './use_row_layout';
 import {useScrollToNewNote} from './use_scroll_to_new_note';
 import {WipedNoteRow} from './wiped_note_row';
 
@@ -15,15 +17,19 @@ export const NoteList = observer(function NoteList({board}) {
   const {editor, eraser} = useStore();
   const scrollProps = useScrollToNewNote(board);
   const notes = eraser.getVisibleNotes(board);
+  const {getItemLayout, storeRowHeight} = useRowLayout(notes);
 
   const renderNote = useCallback(
-    ({item}) =>
-      isLive(item) ? (
-        <NoteRow board={board} note={item} />
-      ) : (
-        <WipedNoteRow look={board.look} note={item} />
-      ),
-    [board],
+    ({item}) => (
+      <View onLayout={event => storeRowHeight(item, event)}>
+        {isLive(item) ? (
+          <NoteRow board={board} note={item} />
+        ) : (
+          <WipedNoteRow look={board.look} note={item} />
+        )}
+      </View>
+    ),
+    [board, storeRowHeight],
   );
   const editNote = useCallback(
     index => {
@@ -43,6 +49,7 @@ export const NoteList = observer(function NoteList({board}) {
       {...scrollProps}
       data={notes}
       renderItem={renderNote}
+      getItemLayout={getItemLayout}
       onMove={board.moveNote}
       onDropInPlace={editNote}
       itemLayoutAnimation={GAP_TRANSITION}

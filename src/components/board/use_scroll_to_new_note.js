@@ -1,40 +1,40 @@
-import {reaction} from 'mobx';
 import {useEffect, useRef} from 'react';
 import {useStore} from '../store_context';
 
+const MEASURE_DELAY_MS = 500;
+
 /**
  * Returns list props that scroll to the end after the editor adds a note to
- * board. A virtualized list grows as its rows are measured, so scrolling repeats
- * until the end is reached or the user takes over.
+ * board, and follow the end until its rows are measured or the user scrolls.
  */
 export function useScrollToNewNote(board) {
-  const {editor} = useStore();
+  const {lastAddedNote} = useStore().editor;
   const listRef = useRef(null);
-  const isScrolling = useRef(false);
+  const initialNote = useRef(lastAddedNote);
+  const isFollowingEnd = useRef(false);
 
-  useEffect(
-    () =>
-      reaction(
-        () => editor.lastAddedNote,
-        note => {
-          isScrolling.current = note.boardId === board.id;
-        },
-      ),
-    [board, editor],
-  );
+  useEffect(() => {
+    if (
+      lastAddedNote !== initialNote.current &&
+      lastAddedNote.boardId === board.id
+    ) {
+      isFollowingEnd.current = true;
+      listRef.current.scrollToEnd();
+    }
+  }, [board, lastAddedNote]);
 
-  function stopScrolling() {
-    isScrolling.current = false;
+  function stopFollowing() {
+    isFollowingEnd.current = false;
   }
 
   return {
     ref: listRef,
     onContentSizeChange: (width, height) => {
-      if (isScrolling.current) {
-        listRef.current.scrollToOffset({offset: height});
+      if (isFollowingEnd.current) {
+        listRef.current?.scrollToOffset({offset: height});
       }
     },
-    onEndReached: stopScrolling,
-    onScrollBeginDrag: stopScrolling,
+    onEndReached: () => setTimeout(stopFollowing, MEASURE_DELAY_MS),
+    onScrollBeginDrag: stopFollowing,
   };
 }
