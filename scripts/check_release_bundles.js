@@ -30,6 +30,7 @@ function compileBundle(platform) {
     '-O',
     '-w',
     '-emit-binary',
+    '-output-source-map',
     `-out=${bundlePath}.hbc`,
     bundlePath,
   ]);
