@@ -151,6 +151,17 @@ describe('action files', () => {
     expect(getCrossedTexts(board)).toEqual(['Rice', 'Basil']);
   });
 
+  it('keeps the files while the snapshot cannot be written', async () => {
+    await tapWidgetRow(services, 'Rice');
+    jest
+      .spyOn(services.widgetFiles, 'writeSnapshot')
+      .mockRejectedValue(new Error('ENOSPC'));
+
+    await store.widgets.applyActions();
+
+    expect((await readWidgetRow(services, 'Rice')).isCrossed).toBe(true);
+  });
+
   it('keeps the files when the stored records cannot be read', async () => {
     await stopStore(store);
     await tapWidgetRow(services, 'Rice');

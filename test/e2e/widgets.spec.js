@@ -69,6 +69,19 @@ test('acceptance 10: the widget pages and crosses a note while the app is closed
   );
 });
 
+test('a note written just before leaving the app is in the widget', async ({
+  page,
+}) => {
+  await openPreview(page);
+  await getButton(page, 'New note').click();
+  await page.getByLabel('Note text').fill('Buy milk');
+  await getButton(page, 'Save').click();
+
+  const widget = await openWidget(page, 'medium');
+
+  await expect(getNote(widget, 'Buy milk')).toBeVisible();
+});
+
 test('a widget keeps its board and page after a reload', async ({page}) => {
   const widget = await openWidget(page, 'small', {seed: 'demo'});
   await getButton(page, 'Edit small widget').click();
