@@ -1,5 +1,4 @@
 import looks from '../../src/theme/looks.json';
-import {getNewNoteLink} from '../../src/widgets/links';
 import {
   APPLICATION_ID,
   findCaptures,
@@ -90,16 +89,25 @@ describe('the launcher aliases', () => {
       {name: 'android.app.shortcuts', resource: '@xml/shortcuts'},
     ]);
   });
+});
 
-  it('are bypassed by the shortcut, which opens the editor in MainActivity', () => {
+describe('the launcher shortcut', () => {
+  const activityName = '.NewNoteShortcutActivity';
+
+  it('starts its own activity, not an alias that can be disabled', () => {
     const shortcuts = readXml('src/main/res/xml/shortcuts.xml');
 
     expect(listAttributes(shortcuts, 'intent')).toMatchObject([
       {
-        data: getNewNoteLink(null),
-        targetClass: `${APPLICATION_ID}.MainActivity`,
+        targetClass: APPLICATION_ID + activityName,
         targetPackage: APPLICATION_ID,
       },
     ]);
+  });
+
+  it("runs outside the app's task, which Android would clear", () => {
+    const activity = findComponent(activityName);
+
+    expect(getAndroidAttributes(activity).taskAffinity).toBe('');
   });
 });

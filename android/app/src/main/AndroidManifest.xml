@@ -45,6 +45,13 @@
         </activity>
 
         <activity
+            android:name=".NewNoteShortcutActivity"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:taskAffinity=""
+            android:theme="@android:style/Theme.NoDisplay" />
+
+        <activity
             android:name=".widget.BoardPickerActivity"
             android:excludeFromRecents="true"
             android:exported="true"

@@ -5,8 +5,7 @@
         android:shortcutShortLabel="@string/new_note">
         <intent
             android:action="android.intent.action.VIEW"
-            android:data="squeaky://new-note"
-            android:targetClass="com.squeakyboards.app.MainActivity"
+            android:targetClass="com.squeakyboards.app.NewNoteShortcutActivity"
             android:targetPackage="com.squeakyboards.app" />
     </shortcut>
 </shortcuts>
