@@ -77,6 +77,15 @@ describe('Android resources', () => {
     expect(findMissing(tagNames, REMOTE_VIEWS_TAGS)).toEqual([]);
   });
 
+  it('include a widget cell for each note of the largest page', () => {
+    const {columnCount, rowCount} = WIDGET_GRIDS.large;
+    const grid = readXml('src/main/res/layout/widget_grid.xml');
+
+    expect(findElements(grid, 'FrameLayout')).toHaveLength(
+      columnCount * rowCount,
+    );
+  });
+
   it.each([
     ['values', LIGHT_COLORS],
     ['values-night', DARK_COLORS],

@@ -21,13 +21,18 @@
 
         <include layout="@layout/widget_header" />
 
-        <LinearLayout
-            android:id="@+id/widget_content"
+        <FrameLayout
             android:layout_width="match_parent"
             android:layout_height="0dp"
-            android:layout_weight="1"
-            android:baselineAligned="false"
-            android:orientation="horizontal" />
+            android:layout_weight="1">
+
+            <include layout="@layout/widget_grid" />
+
+            <FrameLayout
+                android:id="@+id/widget_message_container"
+                android:layout_width="match_parent"
+                android:layout_height="match_parent" />
+        </FrameLayout>
 
         <TextView
             android:id="@+id/widget_footer_page_label"

@@ -1,9 +1,6 @@
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
-    android:id="@+id/widget_row"
     android:layout_width="match_parent"
-    android:layout_height="0dp"
-    android:layout_weight="1"
-    android:background="@drawable/widget_ripple"
+    android:layout_height="match_parent"
     android:baselineAligned="false"
     android:gravity="center_vertical"
     android:orientation="horizontal">
