@@ -1,7 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {App} from '../src/screens/App';
 import {addNotes, startStore} from './stores';
 import {addTeardown} from './teardown';
@@ -12,17 +11,6 @@ const TRANSITION_MS = 500;
 function FakePager({ref, ...props}) {
   useImperativeHandle(ref, () => ({setPageWithoutAnimation() {}}));
   return <View testID="pager" {...props} />;
-}
-
-async function unmountApp(view, store) {
-  // The sheet library keeps its open sheets in module state.
-  await act(async () => {
-    // An unsaved edit would open the discard sheet.
-    store.editor.setText(store.editor.originalNote?.text ?? '');
-    SheetManager.hideAll();
-  });
-  await advanceTime();
-  view.unmount();
 }
 
 /** Returns a started store with the services that only screens need. */
@@ -39,7 +27,7 @@ export function startAppStore(serviceOverrides) {
 export async function renderApp(store) {
   const appStore = store ?? (await startAppStore());
   const view = render(<App store={appStore} />);
-  addTeardown(() => unmountApp(view, appStore));
+  addTeardown(view.unmount);
   await advanceTime();
   return appStore;
 }

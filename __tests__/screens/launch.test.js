@@ -2,7 +2,14 @@ import {screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import {FakeLinks} from '../../dev/fakes/FakeLinks';
 import {FakeStorage} from '../../dev/fakes/FakeStorage';
-import {pressButton, renderApp, startAppStore} from '../../test/render_app';
+import {
+  openUrl,
+  pressButton,
+  renderApp,
+  startAppStore,
+  typeText,
+} from '../../test/render_app';
+import {getBoardNames} from '../../test/stores';
 
 it('opens the editor on a cold start from the Lock Screen', async () => {
   const links = new FakeLinks('squeaky://new-note');
@@ -31,4 +38,45 @@ it('recovers from a render error', async () => {
   await pressButton('Try again');
 
   expect(screen.getByRole('header', {name: 'My board'})).toBeVisible();
+});
+
+describe('after Android recreates the activity', () => {
+  it('reopens the editor with its text', async () => {
+    const store = await renderApp();
+    await pressButton('New note');
+    typeText('Note text', 'Ric');
+
+    screen.unmount();
+    await renderApp(store);
+
+    expect(screen.getByLabelText('Note text')).toHaveDisplayValue('Ric');
+  });
+
+  it('follows a link although a dialog was open', async () => {
+    const store = await renderApp();
+    await pressButton('Boards');
+    await pressButton('New board');
+    screen.unmount();
+    await renderApp(store);
+
+    await openUrl(store, 'squeaky://new-note');
+
+    expect(screen.getByLabelText('Note text')).toBeOnTheScreen();
+  });
+
+  it('does not apply a later answer to the dialog that was open', async () => {
+    const store = await renderApp();
+    await pressButton('Boards');
+    await pressButton('Options for My board');
+    await pressButton('Rename');
+    screen.unmount();
+    await renderApp(store);
+
+    await pressButton('Boards');
+    await pressButton('New board');
+    typeText('Board name', 'Work');
+    await pressButton('Save');
+
+    expect(getBoardNames(store)).toEqual(['My board', 'Work']);
+  });
 });

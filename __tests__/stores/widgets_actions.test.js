@@ -1,6 +1,6 @@
 import {destroy} from 'mobx-state-tree';
 import {getTimestamp} from '../../src/records/versions';
-import {RETRY_DELAY_MS} from '../../src/widgets/SerialTask';
+import {RETRY_DELAY_MS} from '../../src/utils/SerialTask';
 import {
   getCrossedTexts,
   startStore,

@@ -1,7 +1,7 @@
 import {SNAPSHOT_DELAY_MS} from '../../src/stores/Widgets';
 import {getThemeLookIds} from '../../src/theme/catalog';
 import {waitMilliseconds} from '../../src/utils/time';
-import {RETRY_DELAY_MS} from '../../src/widgets/SerialTask';
+import {RETRY_DELAY_MS} from '../../src/utils/SerialTask';
 import {startStore, startStoreWithNotes, stopStore} from '../../test/stores';
 import {readSnapshot, readWidgetRow} from '../widgets/support';
 

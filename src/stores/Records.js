@@ -1,6 +1,7 @@
 import {flow, types} from 'mobx-state-tree';
 import {createRecoveredBoard} from '../records/defaults';
 import {isLive, isTombstone, mergeEntries} from '../records/merge';
+import {compareByPosition} from '../records/positions';
 import {
   getEntryKey,
   readRecords,
@@ -99,7 +100,8 @@ export const Records = Base.named('Records')
         [...boards, ...unreadableBoardIds.map(createRecoveredBoard)].forEach(
           board => self.boardsById.put(board),
         );
-        self.notes.setNotes(notes);
+        // Sorting once here makes each board's later sorts nearly linear.
+        self.notes.setNotes(notes.sort(compareByPosition));
       }),
 
       /** Must finish before entries from another device are merged. */

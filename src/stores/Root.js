@@ -77,7 +77,7 @@ const Root = Base.named('Root')
     });
 
     async function startFeatures() {
-      await self.widgets.start();
+      await self.widgets.startUpdates();
       await self.records.loadTombstones();
       self.erased.purgeExpiredRecords();
       self.device.addForegroundListener(self.erased.purgeExpiredRecords);

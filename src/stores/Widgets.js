@@ -1,7 +1,7 @@
 import {addDisposer, isAlive} from 'mobx-state-tree';
 import {getNotesChangedByActions} from '../widgets/actions';
 import {parseActionFiles} from '../widgets/file_formats';
-import {SerialTask} from '../widgets/SerialTask';
+import {SerialTask} from '../utils/SerialTask';
 import {buildSnapshot} from '../widgets/snapshot';
 import {Base} from './models/Base';
 
@@ -60,7 +60,7 @@ export const Widgets = Base.named('Widgets')
 
     return {
       /** Requires loaded records: an action on an unknown note is discarded. */
-      start() {
+      startUpdates() {
         const {device, records} = self.root;
         records.addChangeListener(handleRecordChanges);
         device.addForegroundListener(refreshFiles);

@@ -4,8 +4,21 @@ import {getNameError} from '../../utils/text';
 
 /** Each function shows a sheet and resolves to undefined if it is dismissed. */
 
+const resolversBySheetId = new Map();
+
+/**
+ * The library answers every unanswered request for a sheet id at once, including
+ * those of sheets that were unmounted. Only the latest request may resolve.
+ */
 function showSheet(sheetId, payload) {
-  return SheetManager.show(sheetId, {payload, context: 'global'});
+  return new Promise(resolve => {
+    resolversBySheetId.set(sheetId, resolve);
+    SheetManager.show(sheetId, {
+      payload,
+      context: 'global',
+      onClose: result => resolversBySheetId.get(sheetId)(result),
+    });
+  });
 }
 
 /** Takes {title, message, confirmLabel, cancelLabel, isDestructive}; resolves to true. */
@@ -46,4 +59,12 @@ export function hideDialogs() {
   return Promise.all(
     dialogs.map(({id, context}) => SheetManager.hide(id, {context})),
   );
+}
+
+/**
+ * Clears the library's list of open sheets, which outlives the React tree when
+ * Android destroys the activity and keeps JavaScript running.
+ */
+export function resetSheetStack() {
+  getSheetStack().forEach(({id, context}) => SheetManager.remove(id, context));
 }

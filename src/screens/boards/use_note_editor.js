@@ -1,6 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
-import {confirmAction, showNoteEditor} from '../../components/sheets/prompts';
+import {
+  confirmAction,
+  hideDialogs,
+  showNoteEditor,
+} from '../../components/sheets/prompts';
 import {useStore} from '../../components/store_context';
 
 function confirmDiscard() {
@@ -18,6 +22,7 @@ export function useNoteEditor() {
   const isVisible = useIsFocused() && editor.isOpen;
 
   async function presentEditor() {
+    await hideDialogs();
     const result = await showNoteEditor();
     if (result?.needsPlus) {
       services.toast.showMessage('This color needs Plus.');

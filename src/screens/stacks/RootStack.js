@@ -1,9 +1,11 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect} from 'react';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {BackButton} from '../../components/header/back_button';
 import {NewBoardButton} from '../../components/header/new_board_button';
 import '../../components/sheets/sheets';
+import {resetSheetStack} from '../../components/sheets/prompts';
 import {TYPOGRAPHY} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
 import {BoardPagerScreen} from '../boards/BoardPager';
@@ -33,6 +35,8 @@ function createNavigationTheme(colors) {
 
 export function RootStack() {
   const colors = useColors();
+  useEffect(() => resetSheetStack, []);
+
   const screenOptions = {
     headerLeft: renderBackButton,
     headerShadowVisible: false,
