@@ -4,6 +4,9 @@ import {FakeNetwork} from '../fakes/FakeNetwork';
 import {FakeWidgetFiles} from '../fakes/FakeWidgetFiles';
 import {createBrowserStorage} from './browser_storage';
 import {FakePager} from './FakePager';
+import {createCloudServices} from './cloud_services';
+import {createPlusServices} from './plus_services';
+import {createSharingServices} from './sharing_services';
 import {fakeToast} from './toast';
 
 function createAppState() {
@@ -21,19 +24,31 @@ function createNetwork() {
   return network;
 }
 
-export function createPreviewServices({deviceName, link}) {
+function createWidgetFiles(deviceName) {
+  const files = new FakeWidgetFiles(
+    createBrowserStorage(`${deviceName}/widgets`),
+  );
+  // A Home Screen in another tab has written an action file.
+  window.addEventListener('storage', () => files.emitValue());
+  return files;
+}
+
+export function createPreviewServices(options) {
+  const {deviceName, link} = options;
+  const network = createNetwork();
   return {
     appState: createAppState(),
     backgroundTasks: {registerHandler() {}},
     clock: Date,
     haptics: {playTap() {}},
     links: new FakeLinks(link),
-    network: createNetwork(),
+    network,
     Pager: FakePager,
     storage: createBrowserStorage(`${deviceName}/app`),
     toast: fakeToast,
-    widgetFiles: new FakeWidgetFiles(
-      createBrowserStorage(`${deviceName}/widgets`),
-    ),
+    widgetFiles: createWidgetFiles(deviceName),
+    ...createCloudServices(options, network),
+    ...createPlusServices(options, network),
+    ...createSharingServices(options, network),
   };
 }

@@ -3,6 +3,9 @@ import PagerView from 'react-native-pager-view';
 import {backgroundTasks} from './background_tasks';
 import {appState, haptics, network, toast} from './device';
 import {links} from './links';
+import {createCloudServices} from './cloud';
+import {createPlusServices} from './plus';
+import {createSharingServices} from './sharing';
 import {widgetFiles} from './widget_files';
 
 /** Returns the real services. */
@@ -18,5 +21,8 @@ export function createServices() {
     storage: createAsyncStorage('squeaky'),
     toast,
     widgetFiles,
+    ...createCloudServices(),
+    ...createPlusServices(),
+    ...createSharingServices(),
   };
 }

@@ -1,4 +1,5 @@
 import {Base} from './models/Base';
 
-/** The Plus entitlement. */
-export const Plus = Base.named('Plus').volatile(() => ({isOwned: false}));
+export const Plus = Base.named('Plus')
+  .volatile(() => ({isOwned: false}))
+  .actions(() => ({async loadState() {}, startBilling() {}}));

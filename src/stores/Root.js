@@ -1,31 +1,43 @@
 import {flow, types} from 'mobx-state-tree';
 import {v4 as createId} from 'uuid';
 import {Database, NewerFormatError} from '../storage/Database';
+import {Ads} from './Ads';
+import {Appearance} from './Appearance';
 import {Boards} from './Boards';
+import {Cloud} from './Cloud';
+import {Credentials} from './Credentials';
 import {Device} from './Device';
 import {Editor} from './Editor';
 import {Erased} from './Erased';
 import {Eraser} from './Eraser';
 import {Links} from './Links';
 import {Base} from './models/Base';
+import {Notifications} from './Notifications';
 import {Plus} from './Plus';
 import {Records} from './Records';
 import {Settings} from './Settings';
+import {Sharing} from './Sharing';
 import {Widgets} from './Widgets';
 
 const INSTALLATION_ID_KEY = 'installationId';
 
 const Root = Base.named('Root')
   .props({
+    ads: types.optional(Ads, {}),
+    appearance: types.optional(Appearance, {}),
     boards: types.optional(Boards, {}),
+    cloud: types.optional(Cloud, {}),
+    credentials: types.optional(Credentials, {}),
     device: types.optional(Device, {}),
     editor: types.optional(Editor, {}),
     erased: types.optional(Erased, {}),
     eraser: types.optional(Eraser, {}),
     links: types.optional(Links, {}),
+    notifications: types.optional(Notifications, {}),
     plus: types.optional(Plus, {}),
     records: types.optional(Records, {}),
     settings: types.optional(Settings, {}),
+    sharing: types.optional(Sharing, {}),
     widgets: types.optional(Widgets, {}),
   })
   .volatile(self => ({
@@ -66,6 +78,7 @@ const Root = Base.named('Root')
         yield Promise.all([
           self.records.loadRecords(),
           self.settings.loadState(),
+          self.plus.loadState(),
         ]);
         yield self.boards.loadState();
         self.status = 'ready';
@@ -81,6 +94,10 @@ const Root = Base.named('Root')
       await self.records.loadTombstones();
       self.erased.purgeExpiredRecords();
       self.device.addForegroundListener(self.erased.purgeExpiredRecords);
+      self.sharing.startSync();
+      self.cloud.startSync();
+      self.plus.startBilling();
+      await self.ads.startSchedule();
     }
 
     return {
@@ -112,6 +129,10 @@ const Root = Base.named('Root')
         await self.startApp();
         if (self.status === 'ready') {
           await self.widgets.applyActions();
+          await Promise.all([
+            self.sharing.syncBoards(),
+            self.cloud.syncFiles(),
+          ]);
           await self.widgets.flushSnapshot();
           await self.database.flushWrites();
         }

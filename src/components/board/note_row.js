@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {Touchable} from '../controls/touchable';
 import {useReorderProps} from '../layout/reorderable_list';
+import {NoteBadge} from '../sharing/note_badge';
 import {useStore} from '../store_context';
 import {NoteText} from './note_text';
 
@@ -27,7 +28,9 @@ export const NoteRow = observer(function NoteRow({board, note}) {
       aria-checked={note.crossedAt !== null}
       aria-label={note.text}
       onPress={toggleNote}>
-      <NoteText note={note} look={board.look} />
+      <NoteText note={note} look={board.look}>
+        {board.isShared && <NoteBadge board={board} note={note} />}
+      </NoteText>
     </Touchable>
   );
 });

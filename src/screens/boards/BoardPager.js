@@ -8,6 +8,7 @@ import {PageDots} from '../../components/board/page_dots';
 import {UndoToast} from '../../components/board/undo_toast';
 import {BoardToolbar} from '../../components/header/board_toolbar';
 import {WriteFailureBanner} from '../../components/layout/write_failure_banner';
+import {NotificationBanner} from '../../components/sharing/notification_banner';
 import {useStore} from '../../components/store_context';
 import {MAX_BOARD_WIDTH, SPACING} from '../../theme/tokens';
 import {useLinks} from './use_links';
@@ -43,6 +44,9 @@ export const BoardPagerScreen = observer(function BoardPagerScreen({
       <View style={styles.header}>
         <BoardToolbar board={boards.currentBoard} />
         <WriteFailureBanner style={styles.banner} />
+        {boards.currentBoard.isShared && (
+          <NotificationBanner isDismissible style={styles.banner} />
+        )}
       </View>
       <View style={styles.fill}>
         {/* The native pager keeps its index when pages move, so it is remounted. */}

@@ -7,6 +7,7 @@ import {Card} from '../../components/layout/card';
 import {ReorderableList} from '../../components/layout/reorderable_list';
 import {useContentPadding} from '../../components/layout/screen';
 import {WriteFailureBanner} from '../../components/layout/write_failure_banner';
+import {JoinWithCodeRow} from '../../components/sharing/join_with_code_row';
 import {useStore} from '../../components/store_context';
 import {SPACING} from '../../theme/tokens';
 import {showBoardMenu} from './board_menu';
@@ -37,6 +38,7 @@ export const BoardsScreen = observer(function BoardsScreen({navigation}) {
       ListHeaderComponent={<WriteFailureBanner style={styles.banner} />}
       ListFooterComponent={
         <Card style={styles.links}>
+          <JoinWithCodeRow />
           <Row
             icon={Eraser}
             title="Recently Erased"

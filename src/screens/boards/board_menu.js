@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {chooseMenuItem, promptBoardName} from '../../components/sheets/prompts';
+import {deleteSharedBoard} from '../sharing/delete_shared_board';
 
 async function renameBoard({boards}, {id, name: initialText}) {
   const name = await promptBoardName({title: 'Rename board', initialText});
@@ -37,6 +38,6 @@ export async function showBoardMenu(store, {id, name}) {
   if (board && choice === 'rename') {
     await renameBoard(store, board);
   } else if (board && choice === 'erase') {
-    await eraseBoard(store, board);
+    await (board.isShared ? deleteSharedBoard : eraseBoard)(store, board);
   }
 }

@@ -15,7 +15,10 @@ export function useLinks() {
     if (links.pendingLink) {
       hideDialogs().then(() => {
         navigation.popTo('BoardPager');
-        links.consumeLink();
+        const link = links.consumeLink();
+        if (link?.type === 'join') {
+          navigation.navigate('JoinInvite', {code: link.code});
+        }
       });
     }
   }, [links, navigation, pendingLink]);

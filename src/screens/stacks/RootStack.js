@@ -4,15 +4,20 @@ import {useEffect} from 'react';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {BackButton} from '../../components/header/back_button';
 import {NewBoardButton} from '../../components/header/new_board_button';
+import {AdHost} from '../../components/plus/ad_host';
 import '../../components/sheets/sheets';
 import {resetSheetStack} from '../../components/sheets/prompts';
 import {TYPOGRAPHY} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
+import {AppearanceScreen} from '../appearance/Appearance';
 import {BoardPagerScreen} from '../boards/BoardPager';
 import {BoardsScreen} from '../boards/Boards';
 import {RecentlyErasedScreen} from '../erased/RecentlyErased';
+import {PlusScreen} from '../plus/Plus';
 import {SettingsScreen} from '../settings/Settings';
 import {WidgetHelpScreen} from '../settings/WidgetHelp';
+import {JoinInviteScreen} from '../sharing/JoinInvite';
+import {ShareBoardScreen} from '../sharing/ShareBoard';
 
 const Stack = createNativeStackNavigator();
 
@@ -69,7 +74,24 @@ export function RootStack() {
             component={WidgetHelpScreen}
             options={{title: 'Widgets'}}
           />
+          <Stack.Screen
+            name="ShareBoard"
+            component={ShareBoardScreen}
+            options={{title: 'Share board'}}
+          />
+          <Stack.Screen
+            name="JoinInvite"
+            component={JoinInviteScreen}
+            options={{title: 'Invitation'}}
+          />
+          <Stack.Screen name="Appearance" component={AppearanceScreen} />
+          <Stack.Screen
+            name="Plus"
+            component={PlusScreen}
+            options={{headerTitle: ''}}
+          />
         </Stack.Navigator>
+        <AdHost />
       </SheetProvider>
     </NavigationContainer>
   );

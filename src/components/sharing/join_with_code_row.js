@@ -1,0 +1,3 @@
+export function JoinWithCodeRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JoinInviteScreen() {
+  return null;
+}

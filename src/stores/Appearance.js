@@ -1,0 +1,3 @@
+import {Base} from './models/Base';
+
+export const Appearance = Base.named('Appearance');

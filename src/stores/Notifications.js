@@ -1,0 +1,3 @@
+import {Base} from './models/Base';
+
+export const Notifications = Base.named('Notifications');
