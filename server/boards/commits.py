@@ -1,7 +1,6 @@
 """Merges records into a locked board, with a query count that is independent of their number."""
 
 from collections.abc import Collection
-from functools import cached_property
 from uuid import UUID
 
 from boards import limits
@@ -39,18 +38,14 @@ class Commit:
         self.memberships = memberships
         self.since = shared_board.revision
         self.events: list[Event] = []
-        rows: list[Note | Tombstone] = [
-            *shared_board.notes.filter(id__in=note_ids),
-            *shared_board.tombstones.filter(id__in=note_ids),
-        ]
-        self.rows_by_id = {row.id: row for row in rows}
-        self.stored_note_ids = {row.id for row in rows if isinstance(row, Note)}
+        self.rows_by_id: dict[UUID, Note | Tombstone] = {
+            note.id: note for note in shared_board.notes.filter(id__in=note_ids)
+        }
+        self.stored_note_ids = set(self.rows_by_id)
+        if other_ids := set(note_ids) - self.stored_note_ids:
+            for tombstone in shared_board.tombstones.filter(id__in=other_ids):
+                self.rows_by_id[tombstone.id] = tombstone
         self.stored_tombstone_ids = self.rows_by_id.keys() - self.stored_note_ids
-        self.note_count_change = 0
-
-    @cached_property
-    def stored_note_count(self) -> int:
-        return self.shared_board.notes.count()
 
     def merge_board(self, record: Record) -> None:
         stored = self.shared_board.to_record()
@@ -66,9 +61,9 @@ class Commit:
         if merged == stored:
             return
         if stored is None or is_tombstone(stored):
-            if self.stored_note_count + self.note_count_change >= limits.MAX_NOTES_PER_BOARD:
+            if self.shared_board.note_count >= limits.MAX_NOTES_PER_BOARD:
                 raise NoteLimitError(f"A board stores at most {limits.MAX_NOTES_PER_BOARD} notes.")
-            self.note_count_change += 1
+            self.shared_board.note_count += 1
         self._replace_row(Note, merged)
         if event_type := get_event_type(stored, merged):
             self.events.append(
@@ -87,7 +82,7 @@ class Commit:
         if merged == stored:
             return
         if stored and not is_tombstone(stored):
-            self.note_count_change -= 1
+            self.shared_board.note_count -= 1
         self._replace_row(Tombstone, merged)
 
     def save(self) -> None:
@@ -103,8 +98,10 @@ class Commit:
 
         # A note and a tombstone replace each other, so changed rows are deleted and inserted.
         changed_ids = {row.id for row in rows}
-        self.shared_board.notes.filter(id__in=changed_ids & self.stored_note_ids).delete()
-        self.shared_board.tombstones.filter(id__in=changed_ids & self.stored_tombstone_ids).delete()
+        if replaced_ids := changed_ids & self.stored_note_ids:
+            self.shared_board.notes.filter(id__in=replaced_ids).delete()
+        if replaced_ids := changed_ids & self.stored_tombstone_ids:
+            self.shared_board.tombstones.filter(id__in=replaced_ids).delete()
         Note.objects.bulk_create(notes)
         Tombstone.objects.bulk_create(tombstones)
         Event.objects.bulk_create(events)
@@ -126,11 +123,8 @@ class Commit:
         self.rows_by_id[record["id"]] = row.assign_record(record)
 
     def _get_deliverable_events(self) -> list[Event]:
-        """Return the events that have a recipient and whose note was not purged afterwards."""
-        events = []
+        """Return the events that have a recipient, with the final text of their notes."""
         for event in self.events:
             row = self.rows_by_id[event.note_id]
-            if isinstance(row, Note) and any(map(event.is_for, self.memberships)):
-                event.note_text = row.text
-                events.append(event)
-        return events
+            event.note_text = row.text if isinstance(row, Note) else None
+        return [event for event in self.events if any(map(event.is_for, self.memberships))]

@@ -36,6 +36,7 @@ class SharedBoard(RecordModel):
     versions = models.JSONField()
     # Incremented under this row's lock. Values from a sequence could commit out of order.
     revision = models.BigIntegerField(default=0)
+    note_count = models.PositiveIntegerField(default=0)
     created_at = models.DateTimeField(auto_now_add=True)
 
     ATTRIBUTES_BY_KEY = {
@@ -155,11 +156,11 @@ class EventType(models.TextChoices):
 
 class EventManager(models.Manager["Event"]):
     def with_details(self) -> models.QuerySet["Event"]:
-        """Return events with `actor` and `note_text` loaded, except those of purged notes."""
+        """Return events with `actor` and `note_text` loaded."""
         notes = Note.objects.filter(
             shared_board_id=models.OuterRef("shared_board_id"), id=models.OuterRef("note_id")
         )
-        events = self.filter(models.Exists(notes)).select_related("actor")
+        events = self.select_related("actor")
         # django-stubs rejects an annotation that the model declares as an attribute.
         return events.annotate(note_text=notes.values("text"))  # type: ignore[no-redef]
 
@@ -175,8 +176,8 @@ class Event(models.Model):
     created_at = models.DateTimeField(default=timezone.now, db_index=True)
     revision = models.BigIntegerField()
 
-    # Read from the note and never stored here, so that purging a note deletes its only copy.
-    note_text: str
+    # Read from the note, so that a purge deletes the only copy of the text. None after a purge.
+    note_text: str | None
 
     objects: ClassVar[EventManager] = EventManager()
 
@@ -189,6 +190,8 @@ class Event(models.Model):
     def is_for(self, membership: Membership) -> bool:
         """Return whether the member of `membership` is notified of this event."""
         member = membership.member
-        if member.id == self.actor_id or self.revision <= membership.joined_revision:
+        if self.note_text is None or self.revision <= membership.joined_revision:
+            return False
+        if member.id == self.actor_id:
             return False
         return member.notify_added if self.type == EventType.NOTE_ADDED else member.notify_checked

@@ -7,7 +7,7 @@ from django.db import transaction
 
 from boards.changes import Changes
 from boards.models import Membership
-from boards.serializers import ChangesSerializer
+from boards.serializers import serialize_changes
 from members.models import Member
 from notifications.tasks import queue_notifications
 from updates.groups import send_to_members
@@ -20,7 +20,7 @@ def publish_changes(changes: Changes) -> None:
         "type": "changes",
         "sharedBoardId": str(shared_board_id),
         "since": changes.since,
-        **ChangesSerializer(changes).data,
+        **serialize_changes(changes),
     }
     serialized_events = list(zip(changes.events, message["events"], strict=True))
     messages = []

@@ -64,6 +64,10 @@ class ChangesSerializer(serializers.Serializer[Any]):
     events = EventSerializer(many=True)
 
 
+# One instance serves all requests, because building its nested fields costs more than using them.
+serialize_changes = ChangesSerializer().to_representation
+
+
 class NoteOperationSerializer(serializers.Serializer[Any]):
     type = serializers.ChoiceField(["note"])
     record = NoteRecordSerializer()

@@ -117,6 +117,4 @@ class ChangesView(APIView):
         query = serializers.ChangesQuerySerializer(data=request.query_params)
         query.is_valid(raise_exception=True)
         changes = read_changes(read_board(id, get_caller(request)), query.validated_data["since"])
-        data = serializers.ChangesSerializer(changes).data
-        # Phones' HTTP stacks would otherwise write note text to their disk caches.
-        return Response(data, headers={"Cache-Control": "no-store"})
+        return Response(serializers.serialize_changes(changes))

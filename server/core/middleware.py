@@ -1,4 +1,5 @@
 import json
+from collections.abc import Callable
 
 from asgiref.typing import (
     ASGI3Application,
@@ -8,6 +9,19 @@ from asgiref.typing import (
     HTTPScope,
 )
 from django.conf import settings
+from django.http import HttpRequest, HttpResponse
+
+
+class NoStoreMiddleware:
+    """Keeps responses, which hold tokens and note text, out of proxies' and phones' caches."""
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        response = self.get_response(request)
+        response.headers.setdefault("Cache-Control", "no-store")
+        return response
 
 
 class BodySizeLimitMiddleware:

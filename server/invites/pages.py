@@ -19,7 +19,6 @@ from invites.joining import get_valid_invite
 
 FONT_PATH = Path(__file__).parent / "fonts" / "ShantellSans-Bold.woff2"
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'",
     "X-Robots-Tag": "noindex",
 }

@@ -11,7 +11,7 @@ from django.db import OperationalError
 from redis import RedisError
 
 from members.models import Member
-from updates.groups import get_group_name
+from updates.groups import FORWARD_MESSAGE_TYPE, get_group_name
 
 logger = logging.getLogger(__name__)
 
@@ -48,6 +48,13 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
             logger.warning("Socket closed because PostgreSQL or Redis is unavailable: %r", error)
             await send({"type": "websocket.close", "code": CloseCode.SERVICE_UNAVAILABLE})
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # Forwarding needs no database, so it skips the base class's connection cleanup thread.
+        if message["type"] == FORWARD_MESSAGE_TYPE:
+            await self.send(message["text"])
+        else:
+            await super().dispatch(message)
+
     async def connect(self) -> None:
         await self.accept()
         self.timeout_task = asyncio.create_task(self.close_after_timeout())
@@ -82,9 +89,6 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
         self.group_name = get_group_name(member.id)
         await self.channel_layer.group_add(self.group_name, self.channel_name)
         await self.send(json.dumps({"type": "ready"}))
-
-    async def forward_message(self, event: dict[str, str]) -> None:
-        await self.send(event["text"])
 
 
 class UnknownPathConsumer(AsyncWebsocketConsumer):

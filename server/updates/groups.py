@@ -14,6 +14,7 @@ from redis import RedisError
 
 logger = logging.getLogger(__name__)
 
+FORWARD_MESSAGE_TYPE = "forward"
 # Senders share one Redis connection, so their socket timeouts would add up without this limit.
 SEND_TIMEOUT_SECONDS = 2
 
@@ -29,7 +30,7 @@ async def send_to_members(messages: Iterable[tuple[UUID, Mapping[str, Any]]]) ->
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
             for member_id, message in messages:
-                event = {"type": "forward.message", "text": json.dumps(message)}
+                event = {"type": FORWARD_MESSAGE_TYPE, "text": json.dumps(message)}
                 await channel_layer.group_send(get_group_name(member_id), event)
     except (RedisError, TimeoutError) as error:
         logger.warning("Socket messages were not published: %r", error)

@@ -24,6 +24,7 @@ class Migration(migrations.Migration):
                 ("marker_set_id", models.CharField(max_length=64)),
                 ("versions", models.JSONField()),
                 ("revision", models.BigIntegerField(default=0)),
+                ("note_count", models.PositiveIntegerField(default=0)),
                 ("created_at", models.DateTimeField(auto_now_add=True)),
             ],
             options={

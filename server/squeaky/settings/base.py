@@ -24,6 +24,9 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # A synchronous middleware in last position makes Django run the whole stack in one thread,
+    # instead of switching threads for each hook of each middleware.
+    "core.middleware.NoStoreMiddleware",
 ]
 
 ROOT_URLCONF = "squeaky.urls"

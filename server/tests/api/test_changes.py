@@ -49,6 +49,10 @@ def test_cursor_ahead_of_the_board_gets_the_boards_revision(owner, board_id):
     assert owner.get_changes(board_id, since=10**30)["revision"] == 0
 
 
+def test_response_is_not_cacheable(owner, board_id):
+    assert owner.get(f"/shared-boards/{board_id}/changes").headers["Cache-Control"] == "no-store"
+
+
 def test_epoch_comes_from_the_settings(owner, board_id, settings):
     settings.SYNC_EPOCH = 2
 

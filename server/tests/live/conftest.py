@@ -11,15 +11,20 @@ from tests.support.clients import ApiClient, receive_message
 from tests.support.processes import Server, get_database_url, run_processes
 
 
-@pytest.fixture(scope="module")
-def database_url(django_db_setup, django_db_blocker):
-    """The test database. Processes commit to it, so it is flushed after they stop."""
-    yield get_database_url(connection.settings_dict["NAME"])
+@pytest.fixture(scope="session")
+def database_url(django_db_setup):
+    return get_database_url(connection.settings_dict["NAME"])
+
+
+@pytest.fixture(scope="module", autouse=True)
+def flush_database(django_db_setup, django_db_blocker):
+    """Delete the rows that server processes committed to the test database."""
+    yield
     with django_db_blocker.unblock():
         call_command("flush", interactive=False)
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture(scope="session")
 def server(database_url, tmp_path_factory):
     environment = {
         "DATABASE_URL": database_url,

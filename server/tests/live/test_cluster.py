@@ -83,9 +83,9 @@ def test_requests_succeed_after_postgresql_drops_the_connections(owner, board_id
     with connection.cursor() as cursor:
         cursor.execute(
             "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-            "WHERE datname = current_database() AND usename = current_user "
-            "AND pid <> pg_backend_pid()"
+            "WHERE datname = current_database() AND application_name = 'squeaky-cluster'"
         )
+        assert cursor.rowcount > 0
 
     assert owner.send_records(board_id, create_note()) == {"revision": 1, "rejected": []}
 

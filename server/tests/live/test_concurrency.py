@@ -1,9 +1,19 @@
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
+import httpx
 import pytest
+from django.db import connection, transaction
 
-from tests.support.records import create_board, create_note, create_notes, edit_record, get_values
+from boards.models import SharedBoard
+from tests.support.records import (
+    create_board,
+    create_note,
+    create_notes,
+    create_operation,
+    edit_record,
+    get_values,
+)
 
 
 @pytest.fixture
@@ -48,3 +58,17 @@ def test_concurrent_repeats_join_a_board_once(non_member, board_id, invite_code,
 
     assert [response.status_code for response in responses] == [200] * 4
     assert non_member.get_member_names(board_id) == ["Olga", "Noah"]
+
+
+def test_abandoned_requests_release_their_database_connections(owner, board_id):
+    pool_size = connection.settings_dict["OPTIONS"]["pool"]["max_size"]
+    body = {"ops": [create_operation(create_note())]}
+    # The row lock keeps each request in progress until its client has disconnected.
+    with transaction.atomic():
+        SharedBoard.objects.select_for_update().get(id=board_id)
+        for _ in range(pool_size):
+            with pytest.raises(httpx.TimeoutException):
+                owner.post(f"/shared-boards/{board_id}/ops", json=body, timeout=0.1)
+        transaction.set_rollback(True)
+
+    assert owner.send_records(board_id, create_note())["rejected"] == []

@@ -133,13 +133,14 @@ def run_cluster(database_url, log_directory):
     environment = {
         **create_production_environment(f"redis://:{password}@{HOST}:{port}/0"),
         "DATABASE_URL": database_url,
+        "PGAPPNAME": "squeaky-cluster",
         "INVITE_CODE_RATE_LIMIT": "1000/second",
         "REGISTRATION_RATE_LIMIT": "1000/second",
         "WRITE_RATE_LIMIT": "1000/second",
     }
-    arguments = "-m celery -A squeaky worker --pool threads --without-mingle --loglevel INFO"
-    worker_command = [sys.executable, *arguments.split(), "--concurrency", "8"]
-    worker = Process(worker_command, log_directory / "worker.log", "[tasks]", environment)
+    arguments = "-m celery -A squeaky worker --pool threads --without-mingle --concurrency 8"
+    worker_command = [sys.executable, *arguments.split()]
+    worker = Process(worker_command, log_directory / "worker.log", "[queues]", environment)
     servers = [Server(log_directory / f"server-{index}.log", environment) for index in range(2)]
 
     with run_processes(redis), run_processes(worker, *servers):
