@@ -138,7 +138,7 @@ def run_cluster(database_url, log_directory):
         "REGISTRATION_RATE_LIMIT": "1000/second",
         "WRITE_RATE_LIMIT": "1000/second",
     }
-    arguments = "-m celery -A squeaky worker --pool threads --without-mingle --concurrency 8"
+    arguments = "-m celery -A squeaky worker --pool threads --without-mingle --concurrency 2"
     worker_command = [sys.executable, *arguments.split()]
     worker = Process(worker_command, log_directory / "worker.log", "[queues]", environment)
     servers = [Server(log_directory / f"server-{index}.log", environment) for index in range(2)]
