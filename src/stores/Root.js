@@ -81,6 +81,7 @@ const Root = Base.named('Root')
           self.plus.loadState(),
         ]);
         yield self.boards.loadState();
+        yield self.sharing.loadState();
         self.status = 'ready';
       } catch (error) {
         self.status =

@@ -1,0 +1,120 @@
+import {when} from 'mobx';
+import {v4 as createId} from 'uuid';
+import {ApiError, isInvalidInvite} from '../../api/errors';
+import {getEndPosition} from '../../records/positions';
+import {createJoinedBoard} from '../../sync/shared/membership_records';
+import {getSharedFields} from '../../sync/shared/server_records';
+import {Base} from '../models/Base';
+import {getInviteCodeError, parseInviteCode} from './invite_code';
+
+function ignoreInvalidInvite(error) {
+  return isInvalidInvite(error) ? null : Promise.reject(error);
+}
+
+/** How a membership begins: sharing a board, inviting to it and joining it. */
+export const Invites = Base.named('Invites').actions(self => {
+  const {api} = self.services;
+  /** A retry reuses its id, so a lost response leaves no second server board. */
+  const pendingIdsByBoardId = new Map();
+
+  /** Learns of the credentials and memberships of the user's other devices. */
+  async function syncWithOwnDevices() {
+    await when(() => self.root.sharing.isStarted);
+    await self.root.cloud.syncFiles();
+  }
+
+  function requestMembership(callApi) {
+    return self.root.sharing.identity.sendAsUser(async (token, memberId) => {
+      const {sharedBoardId, role} = await callApi(token);
+      return {sharedBoardId, memberId, role};
+    });
+  }
+
+  async function shareBoard(boardId) {
+    await syncWithOwnDevices();
+    const {isShared, record} = self.root.boards.getLiveBoard(boardId);
+    if (isShared) {
+      return;
+    }
+    const sharedBoardId = pendingIdsByBoardId.get(boardId) ?? createId();
+    pendingIdsByBoardId.set(boardId, sharedBoardId);
+    const membership = await requestMembership(token =>
+      api.shareBoard(token, sharedBoardId, getSharedFields(record)),
+    );
+    pendingIdsByBoardId.delete(boardId);
+    self.root.boards.getLiveBoard(boardId).editBoard({membership});
+  }
+
+  function addJoinedBoard(name, membership) {
+    const {boards, records, sharing} = self.root;
+    const {sharedBoardId} = membership;
+    const id = sharing.findLiveBoard(sharedBoardId)?.id ?? sharedBoardId;
+    const board = createJoinedBoard(
+      {name, membership, position: getEndPosition(boards.liveBoards)},
+      records.getEntry({id}),
+      self.root.getWriter(),
+    );
+    records.mergeChanges({boards: [board]});
+    return id;
+  }
+
+  return {
+    /** Shares the board if it is private, uploads its notes and returns an invite. */
+    async createInvite(boardId) {
+      const {boards, sharing} = self.root;
+      if (!boards.getLiveBoard(boardId).isShared) {
+        await shareBoard(boardId);
+      }
+      const sync = sharing.syncsByBoardId.get(boardId);
+      await Promise.all([
+        sync.pushTask.runOrThrow(),
+        sharing.settingsSync.task.requestRun(),
+      ]);
+      return sync.sendRequest((token, id) => api.createInvite(token, id));
+    },
+
+    /**
+     * Resolves to {code, boardName, inviterName, boardId}, or to null if the
+     * invite is not valid. boardId is set if the user is already on the board.
+     */
+    async fetchInvite(codeText) {
+      if (getInviteCodeError(codeText)) {
+        return null;
+      }
+      const {sharing} = self.root;
+      const code = parseInviteCode(codeText);
+      const preview = await sharing.identity
+        .findResult(
+          token => api.getInvite(token, code),
+          ({membership}) => membership,
+        )
+        .then(memberPreview => memberPreview ?? api.getInvite(null, code))
+        .catch(ignoreInvalidInvite);
+      return (
+        preview && {
+          code,
+          boardName: preview.boardName,
+          inviterName: preview.inviterName,
+          boardId: sharing.findLiveBoard(preview.membership?.sharedBoardId)?.id,
+        }
+      );
+    },
+
+    /** Resolves to the joined board's id, or to null if the invite is not valid. */
+    async joinBoard({code, boardName}) {
+      await syncWithOwnDevices();
+      if (!self.root.boards.canCreateBoard) {
+        throw new ApiError('local_board_limit');
+      }
+      const membership = await requestMembership(token =>
+        api.joinBoard(token, code),
+      ).catch(ignoreInvalidInvite);
+      if (!membership) {
+        return null;
+      }
+      const boardId = addJoinedBoard(boardName, membership);
+      await self.root.sharing.syncsByBoardId.get(boardId).syncBoard();
+      return boardId;
+    },
+  };
+});
