@@ -1,3 +1,6 @@
+// One file per platform, because importing Google Sign-In throws on iOS, where it is not linked.
+import {createCloudStorage} from './cloud_storage';
+
 export function createCloudServices() {
-  return {};
+  return {cloudStorage: createCloudStorage()};
 }
