@@ -1,5 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
+import {useOpenPlus} from '../../components/plus/use_open_plus';
 import {
   confirmAction,
   hideDialogs,
@@ -18,15 +19,17 @@ function confirmDiscard() {
 
 /** Shows the editor sheet while the editor store is open and the pager is in front. */
 export function useNoteEditor() {
-  const {editor, services} = useStore();
+  const {editor} = useStore();
+  const navigation = useNavigation();
+  const openPlus = useOpenPlus(() => navigation.popTo('BoardPager'));
   const isVisible = useIsFocused() && editor.isOpen;
 
   async function presentEditor() {
     await hideDialogs();
     const result = await showNoteEditor();
     if (result?.needsPlus) {
-      services.toast.showMessage('This color needs Plus.');
-      await presentEditor();
+      // The editor store stays open, so the sheet returns with the pager.
+      openPlus();
     } else if (editor.hasUnsavedText && !(await confirmDiscard())) {
       await presentEditor();
     } else {

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {ScrollView, useSheetRef} from 'react-native-actions-sheet';
+import {SPACING} from '../../theme/tokens';
+import {useIsPhoneLandscape} from '../appearance/use_is_phone_landscape';
+import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
+import {Sheet} from '../sheets/sheet';
+import {PlusHeading} from './plus_heading';
+
+const HERO_WIDTH = 280;
+
+export function PlusAdSheet({payload: {price}}) {
+  const navigation = useNavigation();
+  const sheetRef = useSheetRef();
+  const isLandscape = useIsPhoneLandscape();
+
+  function openPlus() {
+    sheetRef.current.hide();
+    navigation.navigate('Plus');
+  }
+
+  return (
+    <Sheet>
+      <ScrollView contentContainerStyle={styles.content}>
+        <AppText variant="captionBold" tone="secondaryText" align="center">
+          Ad · at most once a day
+        </AppText>
+        <PlusHeading
+          heroWidth={isLandscape ? 0 : HERO_WIDTH}
+          message={`Every theme, marker and color, and no more ads. Pay ${price} once.`}
+        />
+        <View>
+          <Button title="See what’s in Plus" onPress={openPlus} />
+          <Button
+            title="Not now"
+            variant="plain"
+            onPress={() => sheetRef.current.hide()}
+          />
+        </View>
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.section,
+    paddingVertical: SPACING.sm,
+  },
+});
