@@ -31,8 +31,8 @@ function FrameArt({id, themeId, size}) {
   return (
     <BoardSurface
       look={resolveLook({themeId, frameId: id})}
-      frameWidth={RADII.control - 1}
-      cornerRadius={RADII.control + 2}
+      frameWidth={11}
+      cornerRadius={14}
       style={size}
     />
   );
@@ -62,8 +62,8 @@ function MarkerSetArt({id, themeId, size}) {
 function IconArt({id, size}) {
   const colors = useColors();
   return (
-    <Swatch color={colors.card} size={{...size, height: size.width}}>
-      <AppIconArt iconId={id} size={size.width * 0.72} />
+    <Swatch color={colors.card} size={size}>
+      <AppIconArt iconId={id} size={size.height * 0.8} />
     </Swatch>
   );
 }
