@@ -4,7 +4,7 @@ import {
 } from '@react-native-google-signin/google-signin';
 import {CloudError} from '../../sync/cloud/CloudError';
 
-export const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
+const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 
 /** getTokens uses one error code for a refusal and for a network failure. */
 const CONSENT_REFUSED_PATTERN = /^Failed authentication recovery attempt/;

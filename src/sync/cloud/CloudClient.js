@@ -1,6 +1,6 @@
 import {CloudError} from './CloudError';
 
-export const METADATA_TIMEOUT_MS = 15000;
+const METADATA_TIMEOUT_MS = 15000;
 export const TRANSFER_TIMEOUT_MS = 120000;
 
 /** Calls cloudStorage with a timeout, so that no call blocks sync for good. */
