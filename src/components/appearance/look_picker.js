@@ -21,7 +21,7 @@ const PREVIEW_SIZES = [
   {minWindowHeight: 1000, height: 380, fontSize: 24, iconSize: 136},
   {minWindowHeight: 780, height: 216, fontSize: 18, iconSize: 96},
   {minWindowHeight: 640, height: 166, fontSize: 16, iconSize: 84},
-  {minWindowHeight: 0, height: 146, fontSize: 14, iconSize: 72},
+  {minWindowHeight: 0, height: 131, fontSize: 14, iconSize: 72},
 ];
 
 /** In landscape, the fraction of the content's width that the tabs and tiles take. */
