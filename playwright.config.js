@@ -1,7 +1,11 @@
 const {execFileSync} = require('node:child_process');
 const {defineConfig} = require('@playwright/test');
+const {getServerEnvironment} = require('./test/sharing/real_server');
 
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8092';
+const SERVER_PORT = process.env.SERVER_PORT ?? '8093';
+const SERVER_URL = `http://localhost:${SERVER_PORT}`;
+const DATABASE_SUFFIX = 'e2e';
 
 function findChromium() {
   try {
@@ -17,6 +21,7 @@ module.exports = defineConfig({
   fullyParallel: true,
   workers: 2,
   reporter: 'list',
+  metadata: {serverUrl: SERVER_URL, databaseSuffix: DATABASE_SUFFIX},
   timeout: 90000,
   expect: {timeout: 15000},
   use: {
@@ -35,6 +40,11 @@ module.exports = defineConfig({
       url: `http://localhost:${PREVIEW_PORT}/dev/preview/index.bundle?platform=web`,
       reuseExistingServer: !process.env.CI,
       timeout: 300000,
+    },
+    {
+      command: 'npm run server',
+      env: {...getServerEnvironment(DATABASE_SUFFIX), PORT: SERVER_PORT},
+      url: `${SERVER_URL}/health`,
     },
   ],
 });

@@ -1,3 +1,5 @@
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -7,8 +9,18 @@ import {ErrorBoundary} from './launch/ErrorBoundary';
 import {LaunchGate} from './launch/LaunchGate';
 import {RootStack} from './stacks/RootStack';
 
+// Screens take the online state from the device store, and never reuse an
+// answer from an earlier visit.
+const QUERY_CONFIG = {
+  defaultOptions: {
+    queries: {gcTime: 0, networkMode: 'always', retry: 1},
+    mutations: {networkMode: 'always'},
+  },
+};
+
 export function App({store}) {
   const colors = useColors();
+  const [queryClient] = useState(() => new QueryClient(QUERY_CONFIG));
   return (
     <StoreContext value={store}>
       <GestureHandlerRootView
@@ -16,7 +28,9 @@ export function App({store}) {
         <SafeAreaProvider>
           <ErrorBoundary>
             <LaunchGate>
-              <RootStack />
+              <QueryClientProvider client={queryClient}>
+                <RootStack />
+              </QueryClientProvider>
             </LaunchGate>
           </ErrorBoundary>
         </SafeAreaProvider>

@@ -51,6 +51,13 @@ export const NotificationPermission = Base.named('NotificationPermission')
         }
       }),
 
+      /** Opens the system's settings if its prompt has already been answered. */
+      enableNotifications() {
+        return self.wasRequested
+          ? notifier.openSettings()
+          : self.requestPermission();
+      },
+
       dismissBanner() {
         self.isBannerDismissed = true;
         saveState();

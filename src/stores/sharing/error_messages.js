@@ -1,5 +1,4 @@
 export const OFFLINE_MESSAGE = 'Sharing needs a connection';
-export const INVALID_INVITE_MESSAGE = 'This invitation is no longer valid';
 export const NO_ACCESS_MESSAGE =
   'This device has lost its link to the shared board, so changes made here don’t reach the others.';
 

@@ -1,0 +1,43 @@
+import {getErrorMessage} from '../../stores/sharing/error_messages';
+import {confirmAction} from '../sheets/prompts';
+
+/** Returns the texts of stopping sharing as board's owner, or leaving as a member. */
+export function getEndingTexts({sharing}, {name, membership}) {
+  if (membership.role === 'member') {
+    return {
+      confirmLabel: 'Leave board',
+      title: `Leave “${name}”?`,
+      message:
+        'It disappears from your devices and stays for the others. You need an invitation to come back.',
+      resultMessage: `You left “${name}”`,
+    };
+  }
+  return {
+    confirmLabel: 'Stop sharing',
+    title: `Stop sharing “${name}”?`,
+    message: sharing.members.isAccessLost(membership)
+      ? 'The others keep their board, because this device can’t reach it. You keep a private copy.'
+      : 'Everyone else loses the board. You keep a private copy.',
+    resultMessage: `“${name}” is private again`,
+  };
+}
+
+export function confirmEnding({confirmLabel, title, message}) {
+  return confirmAction({confirmLabel, title, message, isDestructive: true});
+}
+
+/** Ends the membership, shows the result, and resolves to whether it succeeded. */
+export async function endMembership(
+  {services, sharing},
+  boardId,
+  {resultMessage},
+) {
+  try {
+    await sharing.members.endMembership(boardId);
+    services.toast.showMessage(resultMessage);
+    return true;
+  } catch (error) {
+    services.toast.showMessage(getErrorMessage(error));
+    return false;
+  }
+}
