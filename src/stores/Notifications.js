@@ -33,22 +33,22 @@ export const Notifications = Base.named('Notifications')
     /** Records events and returns one notification for each group they change. */
     function recordEvents(events) {
       const shownIds = groups.map(group => group.id);
-      const notificationsById = new Map();
+      const updatesByGroupId = new Map();
       for (const event of events) {
         seenEventIds.add(event.id);
         groups = addEventToGroups(groups, event);
         const group = groups.at(-1);
-        const board = self.root.sharing.findLiveBoard(event.sharedBoardId);
-        notificationsById.set(group.id, {
-          ...createNotification(group, event, board),
-          isSilent: shownIds.includes(group.id),
-        });
+        updatesByGroupId.set(group.id, {group, event});
       }
       self.root.database.setValue(HISTORY_KEY, {
         eventIds: Array.from(seenEventIds).slice(-STORED_EVENT_ID_COUNT),
         groups,
       });
-      return Array.from(notificationsById.values());
+      return Array.from(updatesByGroupId.values(), ({group, event}) => {
+        const board = self.root.sharing.findLiveBoard(event.sharedBoardId);
+        const isSilent = shownIds.includes(group.id);
+        return {...createNotification(group, event, board), isSilent};
+      });
     }
 
     return {

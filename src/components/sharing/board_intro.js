@@ -28,5 +28,5 @@ export function BoardIntro({look, title, notes, message}) {
 const styles = StyleSheet.create({
   intro: {alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.sm},
   preview: {width: 190, height: 132},
-  message: {maxWidth: 260},
+  message: {maxWidth: 250},
 });

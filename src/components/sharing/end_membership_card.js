@@ -29,7 +29,7 @@ export const EndMembershipCard = observer(function EndMembershipCard({record}) {
   return (
     <Card>
       <Row
-        title={texts.confirmLabel}
+        title={texts.actionLabel}
         tone="destructive"
         disabled={isBusy || !store.device.isOnline}
         onPress={confirmAndEnd}>

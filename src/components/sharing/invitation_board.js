@@ -17,7 +17,7 @@ export function InvitationBoard({boardName, inviterName}) {
   return (
     <BoardSurface look={LOOK} frameWidth={8} style={styles.board}>
       <View style={styles.content}>
-        <AppText variant="note" align="center" style={styles.inviter}>
+        <AppText variant="note" style={styles.inviter}>
           {`${inviterName || 'Someone'} invites you to`}
         </AppText>
         <BoardTitle text={boardName} look={LOOK} />
@@ -37,10 +37,10 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
   },
   content: {
-    alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xl,
-    paddingVertical: 2 * SPACING.xl,
+    paddingTop: SPACING.xxl,
+    paddingBottom: 2 * SPACING.xxl,
   },
   inviter: {color: LOOK.secondaryInkColor},
   marker: {position: 'absolute', right: SPACING.section, bottom: 0},

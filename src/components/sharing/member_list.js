@@ -1,29 +1,26 @@
 import {useQuery} from '@tanstack/react-query';
-import Users from 'lucide-react-native/icons/users';
 import {observer} from 'mobx-react-lite';
 import {ActivityIndicator} from 'react-native';
+import {getErrorMessage} from '../../stores/sharing/error_messages';
 import {useColors} from '../../theme/use_colors';
 import {formatCount} from '../../utils/text';
 import {Row} from '../cells/row';
+import {Button} from '../controls/button';
+import {Banner} from '../layout/banner';
 import {Card} from '../layout/card';
 import {useStore} from '../store_context';
 import {MemberRow} from './member_row';
 
-function MissingMembersRow({isFetching, onRetry}) {
+function LoadingCard() {
   const colors = useColors();
-  return isFetching ? (
-    <Row
-      leading={<ActivityIndicator aria-hidden color={colors.accent} />}
-      title="Loading people…"
-      tone="secondaryText"
-    />
-  ) : (
-    <Row
-      icon={Users}
-      title="Couldn’t load who’s here"
-      subtitle="Tap to try again"
-      onPress={onRetry}
-    />
+  return (
+    <Card>
+      <Row
+        leading={<ActivityIndicator aria-hidden color={colors.accent} />}
+        title="Loading people…"
+        tone="secondaryText"
+      />
+    </Card>
   );
 }
 
@@ -43,28 +40,33 @@ export const MemberList = observer(function MemberList({
   });
   const members = query.data ?? knownMembers;
 
-  if (members.length === 0) {
-    return (
-      <Card>
-        <MissingMembersRow
-          isFetching={query.isFetching}
-          onRetry={() => query.refetch()}
-        />
-      </Card>
-    );
-  }
   return (
-    <Card title={formatCount(members.length, 'person', 'people')}>
-      {members.map((member, index) => (
-        <MemberRow
-          key={member.id}
-          boardId={boardId}
-          member={member}
-          index={index}
-          isUser={member.id === membership.memberId}
-          canRemove={isReachable && membership.role === 'owner'}
-        />
-      ))}
-    </Card>
+    <>
+      {isReachable && query.isError && (
+        <Banner message={getErrorMessage(query.error)}>
+          <Button
+            title="Try again"
+            variant="plain"
+            isCompact
+            onPress={() => query.refetch()}
+          />
+        </Banner>
+      )}
+      {members.length === 0 && query.isFetching && <LoadingCard />}
+      {members.length > 0 && (
+        <Card title={formatCount(members.length, 'person', 'people')}>
+          {members.map((member, index) => (
+            <MemberRow
+              key={member.id}
+              boardId={boardId}
+              member={member}
+              index={index}
+              isUser={member.id === membership.memberId}
+              canRemove={isReachable && membership.role === 'owner'}
+            />
+          ))}
+        </Card>
+      )}
+    </>
   );
 });

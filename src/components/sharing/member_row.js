@@ -23,8 +23,8 @@ function RemoveButton({boardId, member: {id, displayName}}) {
     const isConfirmed = await confirmAction({
       title: `Remove ${displayName}?`,
       message:
-        'The board disappears from their devices, and the invite links you’ve sent stop working. Their notes stay.',
-      confirmLabel: 'Remove',
+        'They lose the board, and their notes stay on it. Invite links that you’ve sent stop working.',
+      confirmLabel: 'Remove from board',
       isDestructive: true,
     });
     if (isConfirmed) {

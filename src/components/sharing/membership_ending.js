@@ -5,7 +5,8 @@ import {confirmAction} from '../sheets/prompts';
 export function getEndingTexts({sharing}, {name, membership}) {
   if (membership.role === 'member') {
     return {
-      confirmLabel: 'Leave board',
+      actionLabel: 'Leave board',
+      confirmLabel: 'Leave',
       title: `Leave “${name}”?`,
       message:
         'It disappears from your devices and stays for the others. You need an invitation to come back.',
@@ -13,7 +14,8 @@ export function getEndingTexts({sharing}, {name, membership}) {
     };
   }
   return {
-    confirmLabel: 'Stop sharing',
+    actionLabel: 'Stop sharing',
+    confirmLabel: 'Make it private',
     title: `Stop sharing “${name}”?`,
     message: sharing.members.isAccessLost(membership)
       ? 'The others keep their board, because this device can’t reach it. You keep a private copy.'

@@ -8,8 +8,6 @@ export const POLL_INTERVAL_WITH_SOCKET_MS = 30000;
 
 /** Exchanges one shared board's operations and changes with the server. */
 export class BoardSync {
-  isStopped = false;
-
   constructor(root, board) {
     this.root = root;
     this.api = root.services.api;
@@ -18,6 +16,11 @@ export class BoardSync {
     this.replica = new Replica(root, board);
     this.pushTask = new NetworkTask(root.device, () => this.pushOperations());
     this.pullTask = new NetworkTask(root.device, () => this.pullChanges());
+  }
+
+  /** A stopped sync writes nothing, and its board may be a dead node. */
+  get isStopped() {
+    return this.pullTask.isStopped;
   }
 
   /** Never rejects. The last push sends what merging the changes has queued. */
@@ -48,7 +51,6 @@ export class BoardSync {
   }
 
   stopSync() {
-    this.isStopped = true;
     this.pushTask.stopRuns();
     this.pullTask.stopRuns();
   }

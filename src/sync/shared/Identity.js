@@ -67,6 +67,8 @@ export class Identity {
 
   /** Calls callApi with the first accepted credential, registering if there is none. */
   async sendAsUser(callApi) {
+    // Repeats a failed keychain write: a membership needs a stored token.
+    await this.credentials.mergeCredentials([]);
     return (
       (await this.findResult(callApi)) ??
       this.sendAsMember(await this.registerMember(), callApi)

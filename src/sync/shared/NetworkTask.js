@@ -15,6 +15,10 @@ export class NetworkTask {
     this.sendRequests = sendRequests;
   }
 
+  get isStopped() {
+    return this.task.isStopped;
+  }
+
   /** Runs after any active run. Never rejects. */
   requestRun() {
     return this.task.requestRun();

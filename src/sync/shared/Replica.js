@@ -24,10 +24,9 @@ export class Replica {
   constructor({database, records}, board) {
     this.records = records;
     this.board = board;
-    this.sharedBoardId = board.membership.sharedBoardId;
     this.previousRecord = board.record;
 
-    const prefix = `shared:${this.sharedBoardId}:${board.id}`;
+    const prefix = `shared:${board.membership.sharedBoardId}:${board.id}`;
     this.outbox = new Outbox(database, prefix);
     this.members = new StoredValue(database, `${prefix}:members`, []);
     this.progress = new StoredValue(

@@ -32,6 +32,9 @@ export class SettingsSync {
         await identity.sendAsMember(memberId, token =>
           this.api.updateSettings(token, settings),
         );
+        if (this.task.isStopped) {
+          return;
+        }
         this.sentSettings.setFields({[memberId]: json});
       }
     }
