@@ -1,3 +1,4 @@
+import {FakeCloudAccount} from '../../dev/fakes/FakeCloudAccount';
 import {FakeServer} from '../../dev/fakes/server/FakeServer';
 import {addNotes, startStore} from '../stores';
 
@@ -8,10 +9,23 @@ export async function runSync(durationMs = 0) {
 
 /** Starts the device of a user who has a display name and allows notifications. */
 export async function startUser(displayName, services, start = startStore) {
-  const store = await start(services);
+  const store = await start({
+    cloudAccount: new FakeCloudAccount(),
+    ...services,
+  });
   store.settings.editSettings({displayName});
   await store.notifications.permission.requestPermission();
   return store;
+}
+
+/** Starts another device of store's user, and lets it sync. */
+export async function startOtherDevice(store) {
+  const {cloudAccount, server} = store.services;
+  await store.cloud.syncFiles();
+  const device = await startStore({cloudAccount, server});
+  await device.notifications.permission.requestPermission();
+  await runSync();
+  return device;
 }
 
 /** Joins with code, selects the board and returns it. */

@@ -1,0 +1,4 @@
+import {describeContract} from '../../test/contract';
+import {createTestServices} from '../../test/services';
+
+describeContract(() => createTestServices());
