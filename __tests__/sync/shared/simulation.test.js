@@ -139,6 +139,7 @@ async function runSteps(stores, steps) {
       }
     }
     if (step.restarts) {
+      await runSync();
       stores[step.clientIndex] = await restartStore(store);
     }
     await runSync(step.waitMs);
