@@ -7,7 +7,7 @@ import {
   parseFile,
   serializeFile,
 } from './file_format';
-import {collectContents, mergeContents} from './local_contents';
+import {collectContents, isMergedNote, mergeContents} from './local_contents';
 import {SyncState} from './SyncState';
 import {breakVersionTies} from './version_ties';
 
@@ -74,10 +74,12 @@ export class CloudEngine {
   }
 
   async downloadFile(name) {
-    const {contents, errorCode} = parseFile(await this.client.readFile(name));
+    const text = await this.client.readFile(name);
     if (name !== this.ownFileName) {
-      return {contents, errorCode};
+      const {notes} = this.root.records;
+      return parseFile(text, entry => isMergedNote(entry, notes));
     }
+    const {contents, errorCode} = parseFile(text);
     return {
       contents: breakVersionTies(this.root, contents),
       errorCode,

@@ -40,11 +40,12 @@ export function serializeFile(contents) {
 }
 
 /**
- * Returns the valid entries of text, and the reason why any were left out.
+ * Returns the valid entries of text, and the reason why any were unreadable.
+ * Entries that isMerged accepts are left out without being validated.
  *
  * @returns {{contents: Contents, errorCode: null | 'damaged_file' | 'newer_format'}}
  */
-export function parseFile(text) {
+export function parseFile(text, isMerged = () => false) {
   let file;
   try {
     file = JSON.parse(text);
@@ -60,9 +61,12 @@ export function parseFile(text) {
   const contents = {};
   let errorCode = null;
   for (const [listName, isValid] of Object.entries(VALIDATORS_BY_LIST)) {
-    const entries = file[listName];
-    contents[listName] = Array.isArray(entries) ? entries.filter(isValid) : [];
-    if (contents[listName].length !== entries?.length) {
+    const isList = Array.isArray(file[listName]);
+    const entries = isList
+      ? file[listName].filter(entry => !isMerged(entry))
+      : [];
+    contents[listName] = entries.filter(isValid);
+    if (!isList || contents[listName].length < entries.length) {
       errorCode = 'damaged_file';
     }
   }

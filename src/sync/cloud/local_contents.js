@@ -13,6 +13,20 @@ export function isCloudNote(entry, records) {
   );
 }
 
+/** Returns whether noteIndex has entry, which may be any JSON value, at the same versions. */
+export function isMergedNote(entry, noteIndex) {
+  const note = noteIndex.getNote(entry?.boardId, entry?.id);
+  if (!note || !entry.versions) {
+    return false;
+  }
+  for (const field in note.versions) {
+    if (entry.versions[field] !== note.versions[field]) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Returns the contents that this device's file should have. */
 export function collectContents({boards, credentials, records, settings}) {
   const tombstones = Array.from(records.tombstonesByKey.values());
