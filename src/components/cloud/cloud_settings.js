@@ -3,38 +3,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unplug from 'lucide-react-native/icons/unplug';
 import {observer} from 'mobx-react-lite';
 import {Card} from '../layout/card';
-import {confirmAction} from '../sheets/prompts';
 import {useStore} from '../store_context';
 import {ActionRow} from './action_row';
 import {PROVIDERS} from './status_text';
 import {SyncStatus} from './sync_status';
-
-async function confirmNewAccount(cloud, provider) {
-  // The answer applies to this account, even if it changes again meanwhile.
-  const accountId = cloud.newAccountId;
-  const isConfirmed = await confirmAction({
-    title: `Sync with this ${provider.account}?`,
-    message:
-      'The boards on this device, shared ones too, will be added to it, and its boards will appear here. Anyone who uses that account will see them.',
-    confirmLabel: 'Combine boards',
-    cancelLabel: 'Not now',
-  });
-  if (isConfirmed) {
-    await cloud.acceptAccount(accountId);
-  }
-}
-
-async function confirmDisconnect(cloud, provider) {
-  const isConfirmed = await confirmAction({
-    title: `Disconnect ${provider.name}?`,
-    message: `Your boards stay on this device and in ${provider.name}, but changes will stop syncing.`,
-    confirmLabel: 'Disconnect',
-    isDestructive: true,
-  });
-  if (isConfirmed) {
-    await cloud.disconnectAccount();
-  }
-}
 
 function getMainAction(cloud, provider) {
   if (cloud.canConnect) {
@@ -45,10 +17,19 @@ function getMainAction(cloud, provider) {
     };
   }
   if (cloud.status === 'account_changed') {
+    // The answer applies to this account, even if it changes while the sheet is open.
+    const accountId = cloud.newAccountId;
     return {
       icon: CloudUpload,
       title: 'Sync with this account',
-      onPress: () => confirmNewAccount(cloud, provider),
+      confirmation: {
+        title: `Sync with this ${provider.account}?`,
+        message:
+          'The boards on this device, shared ones too, will be added to it, and its boards will appear here. Anyone who uses that account will see them.',
+        confirmLabel: 'Combine boards',
+        cancelLabel: 'Not now',
+      },
+      onPress: () => cloud.acceptAccount(accountId),
     };
   }
   return {icon: RefreshCw, title: 'Sync now', onPress: cloud.recheckFiles};
@@ -68,7 +49,13 @@ export const CloudSettings = observer(function CloudSettings() {
           icon={Unplug}
           title={`Disconnect ${provider.name}`}
           tone="destructive"
-          onPress={() => confirmDisconnect(cloud, provider)}
+          confirmation={{
+            title: `Disconnect ${provider.name}?`,
+            message: `Your boards stay on this device and in ${provider.name}, but changes will stop syncing.`,
+            confirmLabel: 'Disconnect',
+            isDestructive: true,
+          }}
+          onPress={cloud.disconnectAccount}
         />
       )}
     </Card>

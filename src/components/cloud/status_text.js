@@ -30,7 +30,7 @@ export function getStatusMessage(status, {name, account}) {
     case 'syncing':
       return null;
     case 'offline':
-      return 'You’re offline. Your changes are saved on this device and will sync when you’re back online.';
+      return `There’s no connection to ${name}. Your changes are saved on this device and will sync when you’re back online.`;
     case 'signed_out':
       return 'Sign in to iCloud in this device’s settings, with Squeaky turned on, to see your boards on your other devices.';
     case 'not_connected':
