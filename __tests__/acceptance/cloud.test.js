@@ -2,7 +2,13 @@ import {act, screen} from '@testing-library/react-native';
 import {POLL_INTERVAL_MS} from '../../src/sync/cloud/schedule';
 import {editFirstNote, startPhone} from '../../test/cloud/devices';
 import {renderDevice} from '../../test/cloud/render_device';
-import {advanceTime, pressControl} from '../../test/render_app';
+import {
+  advanceTime,
+  getVisibleNoteTexts,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../test/render_app';
 import {getCrossedTexts} from '../../test/stores';
 
 function setOnline(stores, isOnline) {
@@ -23,4 +29,17 @@ it('keeps both a new text and a crossing that two devices made offline', async (
 
   expect(screen.getByRole('checkbox', {name: 'Oat milk'})).toBeChecked();
   expect(getCrossedTexts(phone.boards.currentBoard)).toEqual(['Oat milk']);
+});
+
+it('keeps a note that is being typed when the first sync replaces "My board"', async () => {
+  const {account} = await startPhone();
+  const tablet = await renderDevice(null);
+  await pressButton('New note');
+  typeText('Note text', 'Tea');
+
+  tablet.services.cloudStorage.account = account;
+  await act(() => tablet.cloud.syncFiles());
+  await pressButton('Save');
+
+  expect(getVisibleNoteTexts()).toEqual(['Milk', 'Tea']);
 });

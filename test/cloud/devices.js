@@ -18,6 +18,7 @@ export async function startDevice(cloudAccount, serviceOverrides) {
 }
 
 export async function restartDevice(store) {
+  await flushPromises();
   const restartedStore = await restartStore(store);
   await flushPromises();
   return restartedStore;
