@@ -17,6 +17,7 @@ async function openDevice(context, device, parameters) {
 }
 
 async function syncDevice(page) {
+  await page.bringToFront();
   await getButton(page, 'Settings').click();
   await getButton(page, 'Sync now').click();
   await expect(page.getByText('Up to date')).toBeVisible();
@@ -38,9 +39,11 @@ test('two devices edit one note offline and keep both changes', async ({
   await expect(getNote(tablet, 'Milk')).toBeVisible();
 
   await context.setOffline(true);
+  await phone.bringToFront();
   await dragPointer(getNote(phone, 'Milk'), {holdMs: HOLD_MS});
   await phone.getByLabel('Note text').fill('Oat milk');
   await getButton(phone, 'Save').click();
+  await tablet.bringToFront();
   await getNote(tablet, 'Milk').click();
   await getButton(tablet, 'Settings').click();
   await expect(tablet.getByText('Not synced')).toBeVisible();
