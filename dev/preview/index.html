@@ -39,6 +39,11 @@
         field-sizing: content;
       }
 
+      /* react-native-web ignores thumbColor on a switch that is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
+
       #toast {
         position: fixed;
         inset: auto 24px 120px;

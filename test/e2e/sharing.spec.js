@@ -118,7 +118,7 @@ test('acceptance 12: an expired invite link is no longer valid', async ({
   const {databaseSuffix} = test.info().config.metadata;
   expireInvite(databaseSuffix, inviteUrl.split('/').at(-1));
 
-  await pasteInviteLink(guest, inviteUrl);
+  await openDevice(guest, {device: 'member', link: inviteUrl});
 
   await expect(
     guest.getByText('This invitation is no longer valid'),

@@ -12,7 +12,7 @@ export function useLinks() {
   useEffect(() => services.links.subscribe(links.openUrl), [links, services]);
 
   useEffect(() => {
-    if (links.pendingLink) {
+    if (pendingLink) {
       hideDialogs().then(() => {
         navigation.popTo('BoardPager');
         const link = links.consumeLink();

@@ -1,4 +1,4 @@
-import {getSnapshot, types} from 'mobx-state-tree';
+import {getSnapshot, isAlive, types} from 'mobx-state-tree';
 import {v4 as createId} from 'uuid';
 import {createRecord, editRecord} from '../../records/edits';
 import {isLive} from '../../records/merge';
@@ -39,6 +39,10 @@ export const Board = Base.named('Board')
 
     /** The live notes, in board order. */
     get notes() {
+      // MobX recomputes this for a dropped board before its page unmounts.
+      if (!isAlive(self)) {
+        return [];
+      }
       return self.root.records.notes
         .getBoardNotes(self.id)
         .filter(isLive)
