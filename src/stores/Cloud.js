@@ -2,7 +2,11 @@ import {reaction} from 'mobx';
 import {addDisposer, flow, isAlive} from 'mobx-state-tree';
 import {CloudEngine} from '../sync/cloud/CloudEngine';
 import {isCloudNote} from '../sync/cloud/local_contents';
-import {getSyncDelay, UPLOAD_DELAY_MS} from '../sync/cloud/schedule';
+import {
+  getRetryDelay,
+  POLL_INTERVAL_MS,
+  UPLOAD_DELAY_MS,
+} from '../sync/cloud/schedule';
 import {SerialTask} from '../utils/SerialTask';
 import {Base} from './models/Base';
 
@@ -13,7 +17,6 @@ const ACCOUNT_ERROR_CODES = ['signed_out', 'not_connected', 'account_changed'];
 export const Cloud = Base.named('Cloud')
   .volatile(() => ({
     errorCode: null,
-    failureCount: 0,
     lastSyncAt: null,
     /** The account to ask about, while errorCode is account_changed. */
     newAccountId: null,
@@ -49,25 +52,26 @@ export const Cloud = Base.named('Cloud')
     },
   }))
   .actions(self => {
-    const syncTask = new SerialTask(runSync);
+    const syncTask = new SerialTask(self.root.device, runSync, getRetryDelay);
     let engine = null;
 
     async function runSync() {
-      if (!engine) {
-        throw new Error('syncFiles was called before startSync.');
-      }
-      let error = null;
-      let changeCount;
       try {
         await engine.pullFiles();
-        changeCount = self.changeCount;
+        const {changeCount} = self;
         await engine.pushFile();
-      } catch (syncError) {
-        error = syncError;
+        if (isAlive(self)) {
+          self.recordSuccess(changeCount);
+        }
+      } catch (error) {
+        if (isAlive(self)) {
+          self.recordFailure(error);
+        }
+        throw error;
       }
-      if (isAlive(self)) {
-        self.finishSync(error, changeCount);
-      }
+      syncTask.scheduleRun(
+        self.hasPendingChanges ? UPLOAD_DELAY_MS : POLL_INTERVAL_MS,
+      );
     }
 
     function handleRecordChanges({boards, notes}, source) {
@@ -112,7 +116,7 @@ export const Cloud = Base.named('Cloud')
 
       /** Resolves to whether the sync completed. Never rejects. */
       async syncFiles() {
-        return (await syncTask.requestRun()) && self.failureCount === 0;
+        return engine !== null && syncTask.requestRun();
       },
 
       /** "Sync now": also downloads the files that could not be read before. */
@@ -140,31 +144,25 @@ export const Cloud = Base.named('Cloud')
 
       scheduleUpload() {
         self.changeCount += 1;
-        if (!self.root.device.isForeground) {
-          // Timers pause in the background.
-          syncTask.requestRun();
-        } else if (self.errorCode !== 'rate_limited') {
-          syncTask.scheduleRun(UPLOAD_DELAY_MS);
+        if (self.errorCode !== 'rate_limited') {
+          syncTask.debounceRun(UPLOAD_DELAY_MS);
         }
       },
 
-      finishSync(error, changeCount) {
-        if (error) {
-          self.errorCode = error.code ?? 'unavailable';
-          self.failureCount += 1;
-        } else {
-          self.errorCode = engine.state.getFileErrorCode();
-          self.failureCount = 0;
-          self.syncedChangeCount = changeCount;
-          if (self.errorCode !== 'newer_format') {
-            engine.state.saveFields({lastSyncAt: self.root.getDatetime()});
-          }
+      recordSuccess(changeCount) {
+        self.errorCode = engine.state.getFileErrorCode();
+        self.newAccountId = null;
+        self.syncedChangeCount = changeCount;
+        if (self.errorCode !== 'newer_format') {
+          engine.state.saveFields({lastSyncAt: self.root.getDatetime()});
         }
         self.lastSyncAt = engine.state.lastSyncAt;
-        self.newAccountId = error?.accountId ?? null;
-        if (self.root.device.isForeground) {
-          syncTask.scheduleRun(getSyncDelay(self));
-        }
+      },
+
+      recordFailure(error) {
+        self.errorCode = error.code ?? 'unavailable';
+        self.newAccountId = error.accountId ?? null;
+        self.lastSyncAt = engine.state.lastSyncAt;
       },
 
       beforeDestroy() {

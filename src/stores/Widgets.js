@@ -1,7 +1,7 @@
 import {addDisposer, isAlive} from 'mobx-state-tree';
+import {SerialTask} from '../utils/SerialTask';
 import {getNotesChangedByActions} from '../widgets/actions';
 import {parseActionFiles} from '../widgets/file_formats';
-import {SerialTask} from '../utils/SerialTask';
 import {buildSnapshot} from '../widgets/snapshot';
 import {Base} from './models/Base';
 
@@ -15,8 +15,9 @@ export const Widgets = Base.named('Widgets')
     },
   }))
   .actions(self => {
-    const snapshotTask = new SerialTask(writeSnapshot);
-    const actionsTask = new SerialTask(consumeActionFiles);
+    const {device} = self.root;
+    const snapshotTask = new SerialTask(device, writeSnapshot);
+    const actionsTask = new SerialTask(device, consumeActionFiles);
     let writtenContents = null;
 
     async function writeSnapshot() {
@@ -42,15 +43,6 @@ export const Widgets = Base.named('Widgets')
       await widgetFiles.deleteActionFiles(files.map(file => file.name));
     }
 
-    function handleRecordChanges() {
-      if (self.root.device.isForeground) {
-        snapshotTask.scheduleRun(SNAPSHOT_DELAY_MS);
-      } else {
-        // The system can suspend a background app before a timer fires.
-        snapshotTask.requestRun();
-      }
-    }
-
     /** Always writes, so that opening the app repairs a damaged snapshot. */
     async function refreshFiles() {
       writtenContents = null;
@@ -61,8 +53,9 @@ export const Widgets = Base.named('Widgets')
     return {
       /** Requires loaded records: an action on an unknown note is discarded. */
       startUpdates() {
-        const {device, records} = self.root;
-        records.addChangeListener(handleRecordChanges);
+        self.root.records.addChangeListener(() =>
+          snapshotTask.debounceRun(SNAPSHOT_DELAY_MS),
+        );
         device.addForegroundListener(refreshFiles);
         device.addBackgroundListener(self.flushSnapshot);
         addDisposer(

@@ -2,23 +2,38 @@ export const RETRY_DELAY_MS = 5000;
 
 /**
  * Runs an asynchronous function, never twice at once. Requests that arrive
- * before a run starts share that run, and a failed run is retried.
+ * before a run starts share that run. It sets timers, and so retries a failed
+ * run, only while the app is in the foreground.
  */
 export class SerialTask {
   latestRun = Promise.resolve();
   isQueued = false;
   isStopped = false;
   timerId = null;
+  failureCount = 0;
+  lastError = null;
 
-  constructor(performWork) {
+  /** getRetryDelay takes the count of consecutive failures and the last error. */
+  constructor(device, performWork, getRetryDelay = () => RETRY_DELAY_MS) {
+    this.device = device;
     this.performWork = performWork;
+    this.getRetryDelay = getRetryDelay;
   }
 
   /** Runs after delayMs. Another call before then restarts the delay. */
   scheduleRun(delayMs) {
     clearTimeout(this.timerId);
-    if (!this.isStopped) {
+    if (!this.isStopped && this.device.isForeground) {
       this.timerId = setTimeout(() => this.requestRun(), delayMs);
+    }
+  }
+
+  /** Like scheduleRun, but runs at once in the background, where timers pause. */
+  debounceRun(delayMs) {
+    if (this.device.isForeground) {
+      this.scheduleRun(delayMs);
+    } else {
+      this.requestRun();
     }
   }
 
@@ -29,6 +44,14 @@ export class SerialTask {
       this.latestRun = this.latestRun.then(() => this.executeRun());
     }
     return this.latestRun;
+  }
+
+  /** Like requestRun, but rejects with the run's error. */
+  async runOrThrow() {
+    await this.requestRun();
+    if (this.lastError) {
+      throw this.lastError;
+    }
   }
 
   stopRuns() {
@@ -44,9 +67,13 @@ export class SerialTask {
     }
     try {
       await this.performWork();
+      this.failureCount = 0;
+      this.lastError = null;
       return true;
-    } catch {
-      this.scheduleRun(RETRY_DELAY_MS);
+    } catch (error) {
+      this.failureCount += 1;
+      this.lastError = error;
+      this.scheduleRun(this.getRetryDelay(this.failureCount, error));
       return false;
     }
   }

@@ -2,7 +2,7 @@ import {createRootStore} from '../../../src/stores/Root';
 import {CloudError} from '../../../src/sync/cloud/CloudError';
 import {
   FIRST_RETRY_DELAY_MS,
-  getSyncDelay,
+  getRetryDelay,
   POLL_INTERVAL_MS,
   UPLOAD_DELAY_MS,
 } from '../../../src/sync/cloud/schedule';
@@ -196,9 +196,7 @@ it('makes no request before the tombstones are loaded', async () => {
 });
 
 it('doubles the retry delay up to five minutes', () => {
-  const delays = [1, 2, 3, 7, 5000].map(failureCount =>
-    getSyncDelay({failureCount}),
-  );
+  const delays = [1, 2, 3, 7, 5000].map(getRetryDelay);
 
   expect(delays).toEqual([5000, 10000, 20000, 300000, 300000]);
 });

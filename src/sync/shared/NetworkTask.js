@@ -1,58 +1,19 @@
 import {getBackoffDelay} from '../../api/timing';
 import {SerialTask} from '../../utils/SerialTask';
 
-/**
- * Runs requests serially and retries them with backoff. It sets timers only
- * while the app is online and in the foreground.
- */
-export class NetworkTask {
-  task = new SerialTask(() => this.executeRun());
-  failureCount = 0;
-  lastError = null;
+function getRetryDelay(failureCount, {retryAfterMs = 0}) {
+  return Math.max(getBackoffDelay(failureCount), retryAfterMs);
+}
 
+/** A SerialTask that calls the server. It sets no timer while offline. */
+export class NetworkTask extends SerialTask {
   constructor(device, sendRequests) {
-    this.device = device;
-    this.sendRequests = sendRequests;
-  }
-
-  get isStopped() {
-    return this.task.isStopped;
-  }
-
-  /** Runs after any active run. Never rejects. */
-  requestRun() {
-    return this.task.requestRun();
-  }
-
-  /** Like requestRun, but rejects with the run's error. */
-  async runOrThrow() {
-    await this.requestRun();
-    if (this.lastError) {
-      throw this.lastError;
-    }
+    super(device, sendRequests, getRetryDelay);
   }
 
   scheduleRun(delayMs) {
-    if (this.device.isForeground && this.device.isOnline) {
-      this.task.scheduleRun(delayMs);
-    }
-  }
-
-  stopRuns() {
-    this.task.stopRuns();
-  }
-
-  async executeRun() {
-    try {
-      await this.sendRequests();
-      this.failureCount = 0;
-      this.lastError = null;
-    } catch (error) {
-      this.failureCount += 1;
-      this.lastError = error;
-      this.scheduleRun(
-        Math.max(getBackoffDelay(this.failureCount), error.retryAfterMs ?? 0),
-      );
+    if (this.device.isOnline) {
+      super.scheduleRun(delayMs);
     }
   }
 }
