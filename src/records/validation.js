@@ -5,6 +5,16 @@ const DATETIME_PATTERN =
 
 export const LOOK_FIELDS = ['themeId', 'frameId', 'patternId', 'markerSetId'];
 
+const BOARD_FIELDS = [
+  'name',
+  'position',
+  ...LOOK_FIELDS,
+  'erasedAt',
+  'membership',
+];
+const NOTE_FIELDS = ['text', 'colorId', 'position', 'crossedAt', 'erasedAt'];
+const SETTINGS_FIELDS = ['displayName', 'notifyAdded', 'notifyChecked'];
+
 export function isText(value) {
   return typeof value === 'string' && value !== '';
 }
@@ -22,40 +32,47 @@ function isNullableMembership(value) {
   );
 }
 
-/** Returns a validator for records with the given fixed and versioned fields. */
-function createValidator(identityFields, validatorsByField) {
-  const fields = Object.keys(validatorsByField);
-  return record =>
-    identityFields.every(field => isText(record?.[field])) &&
-    record.purgedVersion === undefined &&
-    fields.every(
-      field =>
-        validatorsByField[field](record[field]) &&
-        isValidVersion(record.versions?.[field]),
-    );
+/** Returns whether value is a record, not a tombstone, with versions for fields. */
+function isRecord(value, fields) {
+  return (
+    isText(value?.id) &&
+    value.purgedVersion === undefined &&
+    fields.every(field => isValidVersion(value.versions?.[field]))
+  );
 }
 
-export const isValidNote = createValidator(['id', 'boardId', 'createdBy'], {
-  text: isText,
-  colorId: isText,
-  position: Number.isSafeInteger,
-  crossedAt: isNullableDatetime,
-  erasedAt: isNullableDatetime,
-});
+export function isValidNote(note) {
+  return (
+    isRecord(note, NOTE_FIELDS) &&
+    isText(note.boardId) &&
+    isText(note.createdBy) &&
+    isText(note.text) &&
+    isText(note.colorId) &&
+    Number.isSafeInteger(note.position) &&
+    isNullableDatetime(note.crossedAt) &&
+    isNullableDatetime(note.erasedAt)
+  );
+}
 
-export const isValidBoard = createValidator(['id'], {
-  name: isText,
-  position: Number.isSafeInteger,
-  ...Object.fromEntries(LOOK_FIELDS.map(field => [field, isText])),
-  erasedAt: isNullableDatetime,
-  membership: isNullableMembership,
-});
+export function isValidBoard(board) {
+  return (
+    isRecord(board, BOARD_FIELDS) &&
+    isText(board.name) &&
+    Number.isSafeInteger(board.position) &&
+    LOOK_FIELDS.every(field => isText(board[field])) &&
+    isNullableDatetime(board.erasedAt) &&
+    isNullableMembership(board.membership)
+  );
+}
 
-export const isValidSettings = createValidator(['id'], {
-  displayName: value => typeof value === 'string',
-  notifyAdded: value => typeof value === 'boolean',
-  notifyChecked: value => typeof value === 'boolean',
-});
+export function isValidSettings(settings) {
+  return (
+    isRecord(settings, SETTINGS_FIELDS) &&
+    typeof settings.displayName === 'string' &&
+    typeof settings.notifyAdded === 'boolean' &&
+    typeof settings.notifyChecked === 'boolean'
+  );
+}
 
 export function isValidTombstone(value) {
   return isText(value?.id) && isValidVersion(value.purgedVersion);

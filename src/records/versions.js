@@ -4,7 +4,7 @@
  */
 
 const TIMESTAMP_LENGTH = 13;
-const VERSION_PATTERN = /^\d{13}-[0-9a-f]{8}$/;
+const VERSION_LENGTH = 22;
 
 export function createVersion(timestamp, installationId) {
   const digits = String(timestamp).padStart(TIMESTAMP_LENGTH, '0');
@@ -22,5 +22,9 @@ export function getNextVersion(version, {now, installationId}) {
 }
 
 export function isValidVersion(value) {
-  return typeof value === 'string' && VERSION_PATTERN.test(value);
+  return (
+    typeof value === 'string' &&
+    value.length === VERSION_LENGTH &&
+    Number.isSafeInteger(getTimestamp(value))
+  );
 }

@@ -35,12 +35,15 @@ export function removeEntry(database, entry) {
  * A crash between a write and its removals leaves a record beside its
  * tombstone. Removes the loser of each pair and returns the surviving records.
  */
-async function resolveTombstoneConflicts(database, records, tombstoneKeys) {
+async function resolveTombstoneConflicts(database, records, conflictingKeys) {
+  if (conflictingKeys.size === 0) {
+    return records;
+  }
   const survivors = [];
   for (const record of records) {
     const tombstoneKey = TOMBSTONE_PREFIX + getEntryKey(record);
     const tombstone =
-      tombstoneKeys.has(tombstoneKey) &&
+      conflictingKeys.has(tombstoneKey) &&
       (await database.readValue(tombstoneKey));
     if (!isValidTombstone(tombstone)) {
       survivors.push(record);
@@ -58,15 +61,19 @@ async function resolveTombstoneConflicts(database, records, tombstoneKeys) {
 export async function readRecords(database) {
   const keys = await database.listKeys();
   const filterKeys = prefix => keys.filter(key => key.startsWith(prefix));
-  const tombstoneKeys = new Set(filterKeys(TOMBSTONE_PREFIX));
-  const dropPurged = records =>
-    tombstoneKeys.size === 0
-      ? records
-      : resolveTombstoneConflicts(database, records, tombstoneKeys);
-
   const boardKeys = filterKeys(BOARD_PREFIX);
+  const noteKeys = filterKeys(NOTE_PREFIX);
+  const recordKeys = new Set(boardKeys.concat(noteKeys));
+  const conflictingKeys = new Set(
+    filterKeys(TOMBSTONE_PREFIX).filter(key =>
+      recordKeys.has(key.slice(TOMBSTONE_PREFIX.length)),
+    ),
+  );
+  const dropPurged = records =>
+    resolveTombstoneConflicts(database, records, conflictingKeys);
+
   const boards = await database.readValues(boardKeys);
-  const notes = await database.readValues(filterKeys(NOTE_PREFIX));
+  const notes = await database.readValues(noteKeys);
   return {
     boards: await dropPurged(boards.filter(isValidBoard)),
     notes: await dropPurged(notes.filter(isValidNote)),
