@@ -5,8 +5,6 @@ import {
   Platform,
 } from 'react-native';
 
-const {SqueakyWidgets} = NativeModules;
-
 export const links = {
   /** Calls listener with the URL that launched the app, and with each later one. */
   subscribe(listener) {
@@ -18,9 +16,9 @@ export const links = {
     if (Platform.OS === 'ios') {
       // JavaScript can start before the scene, so iOS keeps launch links for it.
       const deliverPendingUrl = () =>
-        SqueakyWidgets.consumePendingLink().then(deliverUrl);
+        NativeModules.SqueakyWidgets.consumePendingLink().then(deliverUrl);
       subscriptions.push(
-        new NativeEventEmitter(SqueakyWidgets).addListener(
+        new NativeEventEmitter(NativeModules.SqueakyWidgets).addListener(
           'widgetLinkPending',
           deliverPendingUrl,
         ),

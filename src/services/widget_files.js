@@ -1,16 +1,16 @@
 import {NativeEventEmitter, NativeModules, Platform} from 'react-native';
 
-const {SqueakyWidgets} = NativeModules;
-
 /** The files that the app shares with its widgets. */
 export const widgetFiles = {
   /** Replaces snapshot.json atomically and reloads every widget. */
-  writeSnapshot: contents => SqueakyWidgets.writeSnapshot(contents),
+  writeSnapshot: contents =>
+    NativeModules.SqueakyWidgets.writeSnapshot(contents),
 
   /** Resolves to one {name, contents} for each action file. */
-  readActionFiles: () => SqueakyWidgets.readActionFiles(),
+  readActionFiles: () => NativeModules.SqueakyWidgets.readActionFiles(),
 
-  deleteActionFiles: names => SqueakyWidgets.deleteActionFiles(names),
+  deleteActionFiles: names =>
+    NativeModules.SqueakyWidgets.deleteActionFiles(names),
 
   /** Calls listener after a widget writes an action file. */
   subscribe(listener) {
@@ -18,10 +18,9 @@ export const widgetFiles = {
     if (Platform.OS === 'android') {
       return () => {};
     }
-    const subscription = new NativeEventEmitter(SqueakyWidgets).addListener(
-      'widgetActionWritten',
-      listener,
-    );
+    const subscription = new NativeEventEmitter(
+      NativeModules.SqueakyWidgets,
+    ).addListener('widgetActionWritten', listener);
     return () => subscription.remove();
   },
 };

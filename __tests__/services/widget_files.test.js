@@ -1,4 +1,5 @@
 import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {widgetFiles} from '../../src/services/widget_files';
 
 const nativeModule = {
   writeSnapshot: jest.fn(),
@@ -6,9 +7,7 @@ const nativeModule = {
   removeListeners: jest.fn(),
 };
 
-// The adapter reads the native module when it loads.
 NativeModules.SqueakyWidgets = nativeModule;
-const {widgetFiles} = require('../../src/services/widget_files');
 
 it('passes on a failed snapshot write, so that it is retried', async () => {
   nativeModule.writeSnapshot.mockRejectedValue(new Error('ENOSPC'));
