@@ -2,6 +2,11 @@ import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 
 const CHANNEL = {id: 'shared-boards', name: 'Shared boards', sound: 'default'};
+// By default, Notifee loads the launcher's class, and a launcher alias has none.
+const PRESS_ACTION = {
+  id: 'default',
+  launchActivity: 'com.squeakyboards.app.MainActivity',
+};
 
 let pressListener = null;
 let pendingUrl = null;
@@ -60,7 +65,7 @@ export const notifier = {
         channelId: CHANNEL.id,
         smallIcon: 'ic_notification',
         onlyAlertOnce: true,
-        pressAction: {id: 'default'},
+        pressAction: PRESS_ACTION,
       },
       ios: isSilent
         ? {
