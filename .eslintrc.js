@@ -1,29 +1,76 @@
-const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const HERMES_MESSAGE = 'Hermes and React Native do not implement this API.';
+const MISSING_GLOBALS = [
+  'Atomics',
+  'crypto',
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
+  'structuredClone',
+  'TextDecoder',
+];
+const MISSING_PROPERTIES_BY_OBJECT = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+};
+const MISSING_METHODS = [
+  'getOrInsert',
+  'getOrInsertComputed',
+  'throwIfAborted',
+  'toSorted',
+];
+/** Matches map.values().filter, but neither Object.values(x).filter nor next. */
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]';
 
 const hermesRules = {
   'no-restricted-globals': [
     'error',
-    ...['structuredClone', 'TextDecoder', 'crypto'].map(name => ({
-      name,
-      message: HERMES_MESSAGE,
-    })),
+    ...MISSING_GLOBALS.map(name => ({name, message: HERMES_MESSAGE})),
     {name: 'URL', message: "React Native's URL misparses custom schemes."},
-    ...['document', 'localStorage', 'window', '__DEV__'].map(name => ({
+    ...[
+      'document',
+      'localStorage',
+      'navigator',
+      'process',
+      'window',
+      '__DEV__',
+    ].map(name => ({
       name,
       message: 'Pass a service in from the entry point instead.',
     })),
   ],
   'no-restricted-properties': [
     'error',
-    ...[
-      {property: 'toSorted'},
-      {object: 'Object', property: 'groupBy'},
-      {object: 'Map', property: 'groupBy'},
-      {object: 'Intl', property: 'Segmenter'},
-      {object: 'Intl', property: 'PluralRules'},
-      {object: 'Intl', property: 'RelativeTimeFormat'},
-    ].map(entry => ({...entry, message: HERMES_MESSAGE})),
+    ...Object.entries(MISSING_PROPERTIES_BY_OBJECT).flatMap(
+      ([object, properties]) =>
+        properties.map(property => ({
+          object,
+          property,
+          message: HERMES_MESSAGE,
+        })),
+    ),
+    ...MISSING_METHODS.map(property => ({property, message: HERMES_MESSAGE})),
     {property: 'matchAll', message: 'Hermes omits groups; use exec or match.'},
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: ITERATOR_HELPER_SELECTOR,
+      message: 'Hermes has no iterator helpers; use Array.from first.',
+    },
+    {
+      selector: 'Literal[regex.flags=/v/]',
+      message: 'Hermes has no v flag; use the u flag.',
+    },
   ],
 };
 
@@ -74,6 +121,7 @@ module.exports = {
         message: 'Stores and sync code cannot import user interface code.',
       }),
     },
+    {files: ['dev/index.js', 'dev/fakes/**'], rules: hermesRules},
     {files: ['dev/preview/**', 'test/e2e/**'], env: {browser: true}},
     {
       files: ['__tests__/**', 'bench/**', 'dev/*.js', 'scripts/**', 'test/**'],
