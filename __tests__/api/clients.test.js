@@ -42,7 +42,12 @@ describe('a socket that never becomes ready', () => {
 
   beforeEach(() => {
     createWebSocket = jest.fn(() => ({addEventListener() {}, close() {}}));
-    socket = new UpdateSocket(createWebSocket, 'token', () => {});
+    socket = new UpdateSocket(
+      createWebSocket,
+      'token',
+      () => {},
+      () => true,
+    );
     socket.openConnection();
   });
 

@@ -4,6 +4,7 @@ import {UpdateSocket} from './UpdateSocket';
 export class SocketPool {
   socketsByMemberId = new Map();
   listeners = new Set();
+  isRetryEnabled = true;
 
   constructor(createWebSocket) {
     this.createWebSocket = createWebSocket;
@@ -22,6 +23,11 @@ export class SocketPool {
       .forEach(credential => this.addSocket(credential));
   }
 
+  /** While isRetryEnabled is false, a socket that fails waits for reconnectSockets. */
+  setRetryEnabled(isRetryEnabled) {
+    this.isRetryEnabled = isRetryEnabled;
+  }
+
   reconnectSockets() {
     this.socketsByMemberId.forEach(socket => socket.openConnection());
   }
@@ -37,8 +43,12 @@ export class SocketPool {
   }
 
   addSocket({memberId, token}) {
-    const socket = new UpdateSocket(this.createWebSocket, token, message =>
-      this.listeners.forEach(listener => listener(message, memberId)),
+    const socket = new UpdateSocket(
+      this.createWebSocket,
+      token,
+      message =>
+        this.listeners.forEach(listener => listener(message, memberId)),
+      () => this.isRetryEnabled,
     );
     this.socketsByMemberId.set(memberId, socket);
     socket.openConnection();

@@ -9,9 +9,9 @@ function parseMessage(text) {
 }
 
 /**
- * One member's connection to /updates, which reconnects until it is closed.
- * onMessage gets the server's messages, and {type: 'lost'} when a ready
- * connection drops.
+ * One member's connection to /updates, which reconnects after a failure if
+ * canRetry returns true. onMessage gets the server's messages, and
+ * {type: 'lost'} when a ready connection drops.
  */
 export class UpdateSocket {
   socket = null;
@@ -19,10 +19,11 @@ export class UpdateSocket {
   failureCount = 0;
   timerId = null;
 
-  constructor(createWebSocket, token, onMessage) {
+  constructor(createWebSocket, token, onMessage, canRetry) {
     this.createWebSocket = createWebSocket;
     this.token = token;
     this.onMessage = onMessage;
+    this.canRetry = canRetry;
   }
 
   /** Replaces the current connection, if there is one. */
@@ -64,10 +65,12 @@ export class UpdateSocket {
     const wasReady = this.isReady;
     this.closeConnection();
     this.failureCount += 1;
-    this.timerId = setTimeout(
-      () => this.openConnection(),
-      getBackoffDelay(this.failureCount),
-    );
+    if (this.canRetry()) {
+      this.timerId = setTimeout(
+        () => this.openConnection(),
+        getBackoffDelay(this.failureCount),
+      );
+    }
     if (wasReady) {
       this.onMessage({type: 'lost'});
     }

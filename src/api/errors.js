@@ -2,7 +2,7 @@
 export class ApiError extends Error {
   /**
    * code is the server's error code, or one of the client's own: unreachable,
-   * malformed_response, no_credential and local_board_limit.
+   * malformed_response, no_credential, local_board_limit and board_removed.
    */
   constructor(code, {status = null, retryAfterMs = 0} = {}) {
     super(`The request failed with code ${code} and status ${status}.`);

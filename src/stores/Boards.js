@@ -1,6 +1,7 @@
 import {flow} from 'mobx-state-tree';
 import {v4 as createId} from 'uuid';
 import {createBoardRecord} from '../records/defaults';
+import {editRecord} from '../records/edits';
 import {isLive} from '../records/merge';
 import {
   compareByPosition,
@@ -50,27 +51,42 @@ export const Boards = Base.named('Boards')
     },
   }))
   .actions(self => {
-    function setProvisionalBoardId(boardId) {
-      self.provisionalBoardId = boardId;
-      self.root.database.setValue(PROVISIONAL_KEY, boardId);
-    }
-
     function ensureLiveBoard() {
       if (self.liveBoards.length === 0) {
-        setProvisionalBoardId(self.createBoard(DEFAULT_BOARD_NAME).id);
+        self.provisionalBoardId = self.createBoard(DEFAULT_BOARD_NAME).id;
+        self.root.database.setValue(PROVISIONAL_KEY, self.provisionalBoardId);
       }
     }
 
-    function settleProvisionalBoard({boards, notes}, source) {
+    /**
+     * Only a device that had not learned of the share can have erased a shared
+     * board. The version is not the clock's, so a later erasure beats it.
+     */
+    function restoreErasedSharedBoards(entries) {
+      const writer = {now: 0, installationId: self.root.installationId};
+      self.root.records.mergeChanges({
+        boards: entries
+          .filter(entry => entry.membership && !isLive(entry))
+          .map(board => editRecord(board, {erasedAt: null}, writer)),
+      });
+    }
+
+    function keepOrDiscardProvisionalBoard({boards, notes}, source) {
       const boardId = self.provisionalBoardId;
       const isChanged =
         boards.some(board => board.id === boardId) ||
         notes.some(note => note.boardId === boardId);
       if (isChanged) {
-        setProvisionalBoardId(null);
-      } else if (source === 'cloud' && boards.some(isLive)) {
+        self.provisionalBoardId = null;
+        self.root.database.setValue(PROVISIONAL_KEY, null);
+      } else if (
+        source === 'cloud' &&
+        boards.some(({id}) => self.getLiveBoard(id))
+      ) {
+        self.provisionalBoardId = null;
+        // The two removals share a transaction, so a crash cannot separate them.
+        self.root.database.removeValue(PROVISIONAL_KEY);
         self.root.records.discardBoard(boardId);
-        setProvisionalBoardId(null);
       }
     }
 
@@ -83,8 +99,9 @@ export const Boards = Base.named('Boards')
       }),
 
       handleChanges(changes, source) {
+        restoreErasedSharedBoards(changes.boards);
         if (self.provisionalBoardId) {
-          settleProvisionalBoard(changes, source);
+          keepOrDiscardProvisionalBoard(changes, source);
         }
         ensureLiveBoard();
       },

@@ -12,6 +12,7 @@ import {Base} from './models/Base';
 
 /** Reconnecting resolves none of these, so they take precedence over "offline". */
 const ACCOUNT_ERROR_CODES = ['signed_out', 'not_connected', 'account_changed'];
+const TRANSIENT_ERROR_CODES = ['offline', 'rate_limited', 'unavailable'];
 
 /** Decides when to sync with the user's own cloud, and holds the result. */
 export const Cloud = Base.named('Cloud')
@@ -39,6 +40,11 @@ export const Cloud = Base.named('Cloud')
         return 'offline';
       }
       return self.errorCode ?? (self.hasPendingChanges ? 'syncing' : 'synced');
+    },
+
+    /** Whether the last sync failed for a reason that a retry can resolve. */
+    get isUnreachable() {
+      return TRANSIENT_ERROR_CODES.includes(self.errorCode);
     },
 
     get canConnect() {

@@ -1,7 +1,8 @@
+import {isAlive} from 'mobx-state-tree';
 import {createTombstone} from '../records/edits';
 import {isLive} from '../records/merge';
 import {compareByPosition} from '../records/positions';
-import {getNextVersion} from '../records/versions';
+import {getNextVersion, getTimestamp} from '../records/versions';
 import {DAY_MS} from '../utils/time';
 import {Base} from './models/Base';
 
@@ -37,6 +38,39 @@ export const Erased = Base.named('Erased')
       });
     }
 
+    function isExpired(timestamp) {
+      return timestamp <= self.services.clock.now() - RETENTION_DAYS * DAY_MS;
+    }
+
+    function getExpiredRecords() {
+      return self.unsortedRecords.filter(({erasedAt}) =>
+        isExpired(Date.parse(erasedAt)),
+      );
+    }
+
+    /** Omits a board whose notes a device has edited within the retention period. */
+    function getExpiredBoards() {
+      return getExpiredRecords().filter(
+        ({id, boardId}) =>
+          !boardId &&
+          self.root.records.notes
+            .getBoardNotes(id)
+            .flatMap(note => Object.values(note.versions))
+            .every(version => isExpired(getTimestamp(version))),
+      );
+    }
+
+    /** Syncs first: a device that has not learned of the erasure may still use the board. */
+    async function purgeExpiredBoards() {
+      const {cloud} = self.root;
+      await cloud.syncFiles();
+      if (isAlive(self) && !cloud.isUnreachable) {
+        mergeTombstones(
+          getExpiredBoards().map(board => createTombstone(board)),
+        );
+      }
+    }
+
     return {
       /** Reopens note and returns the board that it is on afterwards. */
       restoreNote(note) {
@@ -52,10 +86,15 @@ export const Erased = Base.named('Erased')
       },
 
       restoreBoard({id}) {
-        self.root.records.boardsById.get(id).editBoard({erasedAt: null});
+        self.root.records.boardsById.get(id)?.editBoard({erasedAt: null});
       },
 
-      purgeRecord(record) {
+      /** Does nothing if another device has restored or purged the record meanwhile. */
+      purgeRecord({id, boardId}) {
+        const record = self.root.records.getEntry({id, boardId});
+        if (!record?.erasedAt) {
+          return;
+        }
         const version = getNextVersion(
           record.versions.erasedAt,
           self.root.getWriter(),
@@ -64,12 +103,12 @@ export const Erased = Base.named('Erased')
       },
 
       purgeExpiredRecords() {
-        const expiry = self.services.clock.now() - RETENTION_DAYS * DAY_MS;
-        mergeTombstones(
-          self.unsortedRecords
-            .filter(record => Date.parse(record.erasedAt) <= expiry)
-            .map(record => createTombstone(record)),
-        );
+        const records = getExpiredRecords();
+        const notes = records.filter(record => record.boardId);
+        mergeTombstones(notes.map(note => createTombstone(note)));
+        if (records.length > notes.length) {
+          purgeExpiredBoards();
+        }
       },
     };
   });

@@ -58,12 +58,26 @@ export const Records = Base.named('Records')
       }
     }
 
+    /** Writes no tombstones, so the notes return if their board does. */
+    function discardNotes(notes) {
+      notes.forEach(note => removeEntry(self.root.database, note));
+      self.notes.deleteNotes(notes);
+    }
+
+    function deleteBoard(boardId) {
+      // A former member keeps none of the board's notes, not even erased ones.
+      if (self.boardsById.get(boardId)?.membership?.role === 'member') {
+        discardNotes(self.notes.getBoardNotes(boardId));
+      }
+      self.boardsById.delete(boardId);
+    }
+
     function mergeBoards(entries) {
       const changed = findChangedEntries(entries);
       for (const entry of changed) {
         persistEntry(entry);
         if (isTombstone(entry)) {
-          self.boardsById.delete(entry.id);
+          deleteBoard(entry.id);
         } else {
           self.boardsById.put(entry);
         }
@@ -82,14 +96,12 @@ export const Records = Base.named('Records')
       return changed;
     }
 
-    /** Writes no tombstones, so the notes return if the board was restored elsewhere. */
     function discardNotesOfPurgedBoards() {
       const notes = self.notes
         .getBoardIds()
         .filter(boardId => isOnPurgedBoard({boardId}))
         .flatMap(boardId => self.notes.getBoardNotes(boardId).filter(isLive));
-      notes.forEach(note => removeEntry(self.root.database, note));
-      self.notes.deleteNotes(notes);
+      discardNotes(notes);
     }
 
     return {
@@ -112,6 +124,8 @@ export const Records = Base.named('Records')
           .forEach(tombstone =>
             self.tombstonesByKey.set(getEntryKey(tombstone), tombstone),
           );
+        // A crash between a write and its removals leaves such notes behind.
+        discardNotesOfPurgedBoards();
       }),
 
       /**

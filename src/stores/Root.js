@@ -1,6 +1,7 @@
-import {flow, types} from 'mobx-state-tree';
+import {addDisposer, flow, types} from 'mobx-state-tree';
 import {v4 as createId} from 'uuid';
 import {Database, NewerFormatError} from '../storage/Database';
+import {SerialTask} from '../utils/SerialTask';
 import {Ads} from './Ads';
 import {Appearance} from './Appearance';
 import {Boards} from './Boards';
@@ -65,6 +66,7 @@ const Root = Base.named('Root')
   .actions(self => {
     let loadPromise = null;
     let startPromise = null;
+    let syncStartTask = null;
 
     const readStoredData = flow(function* () {
       try {
@@ -90,13 +92,22 @@ const Root = Base.named('Root')
       }
     });
 
+    async function startSync() {
+      if (!self.sharing.isStarted) {
+        await self.records.loadTombstones();
+        self.sharing.startSync();
+        self.cloud.startSync();
+        self.erased.purgeExpiredRecords();
+        self.device.addForegroundListener(self.erased.purgeExpiredRecords);
+      }
+    }
+
     async function startFeatures() {
       await self.widgets.startUpdates();
-      await self.records.loadTombstones();
-      self.erased.purgeExpiredRecords();
-      self.device.addForegroundListener(self.erased.purgeExpiredRecords);
-      self.sharing.startSync();
-      self.cloud.startSync();
+      syncStartTask = new SerialTask(self.device, startSync);
+      addDisposer(self, () => syncStartTask.stopRuns());
+      self.device.addForegroundListener(() => syncStartTask.requestRun());
+      await syncStartTask.requestRun();
       self.plus.startBilling();
       await self.ads.startSchedule();
     }
@@ -130,6 +141,7 @@ const Root = Base.named('Root')
         await self.startApp();
         if (self.status === 'ready') {
           await self.widgets.applyActions();
+          await syncStartTask.requestRun();
           await Promise.all([
             self.sharing.syncBoards(),
             self.cloud.syncFiles(),

@@ -1,5 +1,6 @@
-import {autorun, observable, reaction} from 'mobx';
+import {autorun, observable, reaction, when} from 'mobx';
 import {addDisposer, flow, types} from 'mobx-state-tree';
+import {ApiError} from '../api/errors';
 import {BoardSync} from '../sync/shared/BoardSync';
 import {Identity} from '../sync/shared/Identity';
 import {SettingsSync} from '../sync/shared/SettingsSync';
@@ -45,6 +46,14 @@ export const Sharing = Base.named('Sharing')
       );
     },
 
+    /** Throws not_a_member if the board's membership has ended. */
+    requireSync(boardId) {
+      if (!self.syncsByBoardId.has(boardId)) {
+        throw new ApiError('not_a_member', {status: 403});
+      }
+      return self.syncsByBoardId.get(boardId);
+    },
+
     isNoteRejected({boardId, id}) {
       const outbox = self.syncsByBoardId.get(boardId)?.replica.outbox;
       return outbox?.rejectedNotes.hasId(id) ?? false;
@@ -85,6 +94,7 @@ export const Sharing = Base.named('Sharing')
       credentials.forEach(({memberId, token}) =>
         pushGateway.register(memberId, token),
       );
+      sockets.setRetryEnabled(self.root.device.isForeground);
       sockets.setCredentials(self.root.device.isOnline ? credentials : []);
     }
 
@@ -147,6 +157,12 @@ export const Sharing = Base.named('Sharing')
           self.settingsSync.task.requestRun(),
           ...self.boardSyncs.map(sync => sync.syncBoard()),
         ]);
+      },
+
+      /** Learns of the credentials and memberships of the user's other devices. */
+      async syncWithOwnDevices() {
+        await when(() => self.isStarted);
+        await self.root.cloud.syncFiles();
       },
 
       handleChanges({boards, notes}, source) {

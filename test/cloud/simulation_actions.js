@@ -5,7 +5,7 @@ import {joinWithCode} from '../sharing/devices';
 import {stopStore} from '../stores';
 import {restartDevice, startDevice, syncDevices} from './devices';
 
-/** Sharing is refused offline, and after another device has ended it. */
+/** Sharing is refused offline, and after another device has ended it or erased the board. */
 function ignoreApiError(error) {
   if (!(error instanceof ApiError)) {
     throw error;
@@ -70,14 +70,8 @@ export const ACTIONS = {
     store.erased.purgeExpiredRecords();
   },
 
-  async shareBoard(_, {store, board: {id}}) {
-    // Sharing begins with a sync, which may erase the board.
-    await store.cloud.syncFiles();
-    if (store.boards.getLiveBoard(id)) {
-      await store.sharing.invites.createInvite(id).catch(ignoreApiError);
-    }
-  },
-
+  shareBoard: (_, {store, board}) =>
+    store.sharing.invites.createInvite(board.id).catch(ignoreApiError),
   joinBoard: async ({createInvite}, {store}) =>
     joinWithCode(store, (await createInvite()).code).catch(ignoreApiError),
   endMembership: (_, {store, board}) =>

@@ -23,6 +23,19 @@ export function dropNextResponse(store, pathSuffix) {
   };
 }
 
+/** The server handles every request, but half of each path's responses are lost. */
+export function dropEverySecondResponse(store) {
+  const countsByPath = {};
+  store.services.connection.interceptRequest = (deliver, {path}) => {
+    const response = deliver();
+    countsByPath[path] = (countsByPath[path] ?? 0) + 1;
+    if (countsByPath[path] % 2 === 1) {
+      throw new Error('The response was dropped.');
+    }
+    return response;
+  };
+}
+
 /** Holds back responses until the returned function is called. */
 export function holdResponses(store) {
   let releaseResponses;

@@ -105,8 +105,11 @@ export const Board = Base.named('Board')
 
     toggleNote(noteId) {
       const note = self.getNote(noteId);
-      const crossedAt = note.crossedAt ? null : self.root.getDatetime();
-      self.editNotes([[note, {crossedAt}]]);
+      // Sync can purge the note between a row's render and its tap.
+      if (note) {
+        const crossedAt = note.crossedAt ? null : self.root.getDatetime();
+        self.editNotes([[note, {crossedAt}]]);
+      }
     },
 
     moveNote(fromIndex, toIndex) {

@@ -1,8 +1,10 @@
-import {when} from 'mobx';
-import {v4 as createId} from 'uuid';
 import {ApiError, isInvalidInvite} from '../../api/errors';
 import {getEndPosition} from '../../records/positions';
-import {createJoinedBoard} from '../../sync/shared/membership_records';
+import {
+  createJoinedBoard,
+  createSharedBoard,
+  getNextSharedBoardId,
+} from '../../sync/shared/membership_records';
 import {getSharedFields} from '../../sync/shared/server_records';
 import {Base} from '../models/Base';
 import {getInviteCodeError, parseInviteCode} from './invite_code';
@@ -14,14 +16,6 @@ function ignoreInvalidInvite(error) {
 /** How a membership begins: sharing a board, inviting to it and joining it. */
 export const Invites = Base.named('Invites').actions(self => {
   const {api} = self.services;
-  /** A retry reuses its id, so a lost response leaves no second server board. */
-  const pendingIdsByBoardId = new Map();
-
-  /** Learns of the credentials and memberships of the user's other devices. */
-  async function syncWithOwnDevices() {
-    await when(() => self.root.sharing.isStarted);
-    await self.root.cloud.syncFiles();
-  }
 
   function requestMembership(callApi) {
     return self.root.sharing.identity.sendAsUser(async (token, memberId) => {
@@ -30,19 +24,39 @@ export const Invites = Base.named('Invites').actions(self => {
     });
   }
 
+  /** Shows a toast, because the Share screen closes with its board. */
+  function refuseRemovedBoard() {
+    self.services.toast.showMessage('That board is gone, so it wasn’t shared');
+    throw new ApiError('board_removed');
+  }
+
+  /** Sync can share or remove the board during each await. */
   async function shareBoard(boardId) {
-    await syncWithOwnDevices();
-    const {isShared, record} = self.root.boards.getLiveBoard(boardId);
+    const {boards, records, sharing} = self.root;
+    await sharing.syncWithOwnDevices();
+    const {isShared, record} =
+      boards.getLiveBoard(boardId) ?? refuseRemovedBoard();
     if (isShared) {
       return;
     }
-    const sharedBoardId = pendingIdsByBoardId.get(boardId) ?? createId();
-    pendingIdsByBoardId.set(boardId, sharedBoardId);
+    const sharedBoardId = getNextSharedBoardId(record);
     const membership = await requestMembership(token =>
       api.shareBoard(token, sharedBoardId, getSharedFields(record)),
     );
-    pendingIdsByBoardId.delete(boardId);
-    self.root.boards.getLiveBoard(boardId).editBoard({membership});
+    const board = boards.getLiveBoard(boardId);
+    if (!board) {
+      // Revision 0 deletes the server board only while it is empty.
+      await sharing.identity.sendAsMember(membership.memberId, token =>
+        api.stopSharing(token, sharedBoardId, 0),
+      );
+      refuseRemovedBoard();
+    } else if (!board.isShared) {
+      records.mergeChanges({
+        boards: [
+          createSharedBoard(board.record, membership, self.root.getWriter()),
+        ],
+      });
+    }
   }
 
   function addJoinedBoard(name, membership) {
@@ -62,10 +76,10 @@ export const Invites = Base.named('Invites').actions(self => {
     /** Shares the board if it is private, uploads its notes and returns an invite. */
     async createInvite(boardId) {
       const {boards, sharing} = self.root;
-      if (!boards.getLiveBoard(boardId).isShared) {
+      if (!boards.getLiveBoard(boardId)?.isShared) {
         await shareBoard(boardId);
       }
-      const sync = sharing.syncsByBoardId.get(boardId);
+      const sync = sharing.requireSync(boardId);
       await Promise.all([
         sync.pushTask.runOrThrow(),
         sharing.settingsSync.task.requestRun(),
@@ -102,7 +116,7 @@ export const Invites = Base.named('Invites').actions(self => {
 
     /** Resolves to the joined board's id, or to null if the invite is not valid. */
     async joinBoard({code, boardName}) {
-      await syncWithOwnDevices();
+      await self.root.sharing.syncWithOwnDevices();
       if (!self.root.boards.canCreateBoard) {
         throw new ApiError('local_board_limit');
       }
@@ -113,7 +127,7 @@ export const Invites = Base.named('Invites').actions(self => {
         return null;
       }
       const boardId = addJoinedBoard(boardName, membership);
-      await self.root.sharing.syncsByBoardId.get(boardId).syncBoard();
+      await self.root.sharing.requireSync(boardId).syncBoard();
       return boardId;
     },
   };

@@ -1,4 +1,3 @@
-import {when} from 'mobx';
 import {isNotAMember, isUnauthenticated} from '../../api/errors';
 import {createUnsharedEntry} from '../../sync/shared/membership_records';
 import {Base} from '../models/Base';
@@ -8,13 +7,10 @@ const MAX_STOP_ATTEMPTS = 5;
 /** Who is on each shared board, and how a membership ends. */
 export const Members = Base.named('Members')
   .views(self => ({
-    getSync(boardId) {
-      return self.root.sharing.syncsByBoardId.get(boardId);
-    },
-
     /** Returns the members as of the last sync, which are also known offline. */
     getKnownMembers(boardId) {
-      return self.getSync(boardId)?.replica.members.value ?? [];
+      const sync = self.root.sharing.syncsByBoardId.get(boardId);
+      return sync?.replica.members.value ?? [];
     },
 
     /** Returns whether this device lacks an accepted token for membership. */
@@ -61,26 +57,30 @@ export const Members = Base.named('Members')
       );
     }
 
-    async function endServerMembership(sync, membership) {
-      await when(() => self.root.sharing.isStarted);
-      if (self.isAccessLost(membership)) {
-        // The credential may be in a cloud file that has not been merged yet.
-        await self.root.cloud.syncFiles();
+    async function unshareBoard(sync) {
+      const {record} = sync.board;
+      const {memberId, role} = record.membership;
+      try {
+        await (role === 'owner'
+          ? deleteServerBoard(sync)
+          : leaveServerBoard(sync, memberId));
+      } catch (error) {
+        if (!isNotAMember(error) && !isUnauthenticated(error)) {
+          throw error;
+        }
       }
-      await (membership.role === 'owner'
-        ? deleteServerBoard(sync)
-        : leaveServerBoard(sync, membership.memberId));
+      unshareLocally(record);
     }
 
     return {
-      fetchMembers(boardId) {
-        return self
-          .getSync(boardId)
+      async fetchMembers(boardId) {
+        return self.root.sharing
+          .requireSync(boardId)
           .sendRequest((token, id) => api.listMembers(token, id));
       },
 
       async removeMember(boardId, memberId) {
-        const sync = self.getSync(boardId);
+        const sync = self.root.sharing.requireSync(boardId);
         await sync.sendRequest((token, id) =>
           api.removeMember(token, id, memberId),
         );
@@ -89,22 +89,17 @@ export const Members = Base.named('Members')
 
       /** Stops sharing the board as its owner, or leaves it as a member. */
       async endMembership(boardId) {
-        const sync = self.getSync(boardId);
-        if (!sync) {
-          return;
-        }
-        const {record} = sync.board;
         endingBoardIds.add(boardId);
         try {
-          await endServerMembership(sync, record.membership);
-        } catch (error) {
-          if (!isNotAMember(error) && !isUnauthenticated(error)) {
-            throw error;
+          // Another device may have replaced the share, or hold its credential.
+          await self.root.sharing.syncWithOwnDevices();
+          const sync = self.root.sharing.syncsByBoardId.get(boardId);
+          if (sync) {
+            await unshareBoard(sync);
           }
         } finally {
           endingBoardIds.delete(boardId);
         }
-        unshareLocally(record);
       },
 
       /** Applies not_a_member to record, the board as it was before the request. */

@@ -3,6 +3,8 @@ export const NO_ACCESS_MESSAGE =
   'This device has lost its link to the shared board, so changes made here don’t reach the others.';
 
 const MESSAGES_BY_CODE = {
+  board_id_taken:
+    'You already shared this board from another device. Wait for your devices to sync.',
   board_limit: 'You can be on up to 100 shared boards. Leave one first.',
   local_board_limit: 'You can have up to 100 boards. Delete one first.',
   member_limit: 'This board is full. A board can have up to 50 people.',

@@ -118,14 +118,17 @@ export class BoardSync {
 
   /** Resolves to whether another page follows. */
   async pullPage() {
+    const since = this.replica.cursor;
     const page = await this.sendRequest((token, id) =>
-      this.api.getChanges(token, id, this.replica.cursor),
+      this.api.getChanges(token, id, since),
     );
     if (this.isStopped) {
       return false;
     }
     if (this.replica.isFromNewEpoch(page)) {
-      this.replica.startEpoch(page.epoch);
+      this.replica.resetProgress();
+    }
+    if (since > this.replica.cursor) {
       return true;
     }
     await this.applyPage(page);

@@ -3,6 +3,8 @@ import {StoredSet} from './StoredSet';
 
 /** Chooses the token of each request, and remembers those that the server refused. */
 export class Identity {
+  activeRegistration = null;
+
   constructor({credentials, database, services, settings}) {
     this.api = services.api;
     this.credentials = credentials;
@@ -71,8 +73,16 @@ export class Identity {
     await this.credentials.mergeCredentials([]);
     return (
       (await this.findResult(callApi)) ??
-      this.sendAsMember(await this.registerMember(), callApi)
+      this.sendAsMember(await this.registerOnce(), callApi)
     );
+  }
+
+  /** Concurrent calls share one registration. */
+  registerOnce() {
+    this.activeRegistration ??= this.registerMember().finally(() => {
+      this.activeRegistration = null;
+    });
+    return this.activeRegistration;
   }
 
   async registerMember() {

@@ -76,6 +76,12 @@ export class Replica {
   queueChanges(changedNotes, source) {
     const {id, record} = this.board;
     const entries = changedNotes.filter(entry => entry.boardId === id);
+    if (
+      record.versions.membership !== this.previousRecord.versions.membership
+    ) {
+      // The server board may have been deleted and created again under its id.
+      this.resetProgress();
+    }
     if (source === 'local') {
       if (hasNewerSharedField(record, this.previousRecord)) {
         this.outbox.queueBoard(record);
@@ -102,8 +108,9 @@ export class Replica {
     return epoch !== null && epoch !== page.epoch;
   }
 
-  startEpoch(epoch) {
-    this.progress.setFields({...INITIAL_PROGRESS, epoch});
+  /** Makes the next sync download and upload the whole board. */
+  resetProgress() {
+    this.progress.setValue(INITIAL_PROGRESS);
   }
 
   /** Merges a page of changes and returns the events to notify the user of. */

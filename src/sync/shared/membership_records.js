@@ -1,7 +1,28 @@
+import {v5 as deriveId} from 'uuid';
 import {createRecoveredBoard} from '../../records/defaults';
 import {createTombstone, editRecord} from '../../records/edits';
 import {isTombstone} from '../../records/merge';
-import {getNextVersion} from '../../records/versions';
+import {getNextVersion, getTimestamp} from '../../records/versions';
+
+/**
+ * Returns the id under which the private board is to be shared. Each of the
+ * owner's devices derives the same one, so a repeated share makes no second
+ * server board. Stopping changes the membership version, and with it the id.
+ */
+export function getNextSharedBoardId({id, versions}) {
+  return deriveId(`${id}:${getTimestamp(versions.membership)}`, deriveId.URL);
+}
+
+/** Returns board as live, at a version that beats any earlier erasure or tombstone. */
+function supersedeErasure(board, writer, version = board.versions.erasedAt) {
+  const erasedAt = getNextVersion(version, writer);
+  return {...board, erasedAt: null, versions: {...board.versions, erasedAt}};
+}
+
+/** Returns the record of a private board that the user has shared. */
+export function createSharedBoard(board, membership, writer) {
+  return supersedeErasure(editRecord(board, {membership}, writer), writer);
+}
 
 /**
  * Returns the record of a board that the user has joined. previousEntry is
@@ -18,12 +39,7 @@ export function createJoinedBoard(
       ? previousEntry
       : {...createRecoveredBoard(membership.sharedBoardId), name};
   const joined = editRecord(board, {position, membership}, writer);
-  // The version must beat the earlier membership's tombstone on every device.
-  const erasedAt = getNextVersion(
-    previousEntry?.purgedVersion ?? board.versions.erasedAt,
-    writer,
-  );
-  return {...joined, erasedAt: null, versions: {...joined.versions, erasedAt}};
+  return supersedeErasure(joined, writer, previousEntry?.purgedVersion);
 }
 
 /**
