@@ -1,6 +1,7 @@
 import {RETRY_DELAY_MS} from '../../src/utils/SerialTask';
 import {restartDevice} from '../../test/cloud/devices';
 import {
+  addLatency,
   addNote,
   endMembership,
   getTexts,
@@ -8,8 +9,9 @@ import {
   startHousehold,
   waitForSync,
 } from '../../test/household/devices';
-import {runSync} from '../../test/sharing/devices';
+import {runSync, startOtherDevice} from '../../test/sharing/devices';
 import {getBoardNames, startStore, stopStore} from '../../test/stores';
+import {readWidgetRow} from '../widgets/support';
 
 let phone, maya;
 
@@ -63,6 +65,21 @@ it('starts to sync after reading the tombstones has failed once', async () => {
   await runSync(RETRY_DELAY_MS);
 
   expect(getTexts(maya)).toContain('Tea');
+});
+
+it('downloads a board that the cloud brings before a background refresh ends', async () => {
+  const mayaTablet = await startOtherDevice(maya);
+  mayaTablet.services.appState.setForeground(false);
+  await inviteMember(phone, maya, 'Chores');
+  await maya.cloud.syncFiles();
+  addLatency(mayaTablet, 1000);
+
+  const row = mayaTablet
+    .refreshInBackground()
+    .then(() => readWidgetRow(mayaTablet.services, 'Vacuum'));
+  await waitForSync();
+
+  expect(await row).toBeDefined();
 });
 
 it('retries nothing in the background while everything fails', async () => {

@@ -146,6 +146,8 @@ const Root = Base.named('Root')
             self.sharing.syncBoards(),
             self.cloud.syncFiles(),
           ]);
+          // The cloud may have brought a shared board, or notes to send.
+          await self.sharing.syncBoards();
           await self.widgets.flushSnapshot();
           await self.database.flushWrites();
         }

@@ -1,6 +1,6 @@
 import {POLL_INTERVAL_MS} from '../../src/sync/cloud/schedule';
 import {CloudError} from '../../src/sync/cloud/CloudError';
-import {DAY_MS} from '../../src/utils/time';
+import {DAY_MS, waitMilliseconds} from '../../src/utils/time';
 import {
   joinWithCode,
   runSync,
@@ -92,6 +92,14 @@ export function endMembership(store, boardName) {
 
 export function setOnline(store, isOnline) {
   store.services.network.setOnline(isOnline);
+}
+
+/** Delays each of store's server requests and cloud listings by latencyMs. */
+export function addLatency({services}, latencyMs) {
+  const {cloudAccount, cloudStorage, connection} = services;
+  const delayCall = call => waitMilliseconds(latencyMs).then(call);
+  connection.interceptRequest = delayCall;
+  cloudStorage.listFiles = () => delayCall(() => cloudAccount.listFiles());
 }
 
 /** Fails store's cloud syncs until the returned function is called. */
