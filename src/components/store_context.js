@@ -5,7 +5,3 @@ export const StoreContext = createContext(null);
 export function useStore() {
   return useContext(StoreContext);
 }
-
-export function useServices() {
-  return useStore().services;
-}

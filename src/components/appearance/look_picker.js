@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/tokens';
 import {SegmentedControl} from '../controls/segmented_control';
 import {useContentPadding} from '../layout/screen';
+import {useWindowLayout} from '../layout/use_window_layout';
 import {ApplyButton} from './apply_button';
 import {IconPreview} from './icon_preview';
 import {LookGrid} from './look_grid';
 import {LookPreview} from './look_preview';
-import {useIsPhoneLandscape} from './use_is_phone_landscape';
 
 const TABS = [
   {id: 'theme', label: 'Theme'},
@@ -30,13 +30,13 @@ const GALLERY_WIDTH_RATIO = 0.56;
 /** The preview, the tabs with their tiles, and the Apply button. */
 export function LookPicker({onApply}) {
   const [kind, setKind] = useState('theme');
-  const {width, height, fontScale} = useWindowDimensions();
+  const {width, scaledHeight, isPhoneLandscape} = useWindowLayout();
   const padding = useContentPadding();
-  const isLandscape = useIsPhoneLandscape();
   const contentWidth = width - 2 * padding.paddingHorizontal;
-  const galleryWidth = contentWidth * (isLandscape ? GALLERY_WIDTH_RATIO : 1);
+  const galleryWidth =
+    contentWidth * (isPhoneLandscape ? GALLERY_WIDTH_RATIO : 1);
   const previewSize = PREVIEW_SIZES.find(
-    size => height / fontScale >= size.minWindowHeight,
+    size => scaledHeight >= size.minWindowHeight,
   );
 
   const preview =
@@ -58,7 +58,7 @@ export function LookPicker({onApply}) {
   );
   const applyButton = <ApplyButton visibleKind={kind} onPress={onApply} />;
 
-  if (isLandscape) {
+  if (isPhoneLandscape) {
     return (
       <View style={[styles.columns, padding]}>
         <View style={styles.fill}>

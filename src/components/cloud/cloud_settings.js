@@ -2,9 +2,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unplug from 'lucide-react-native/icons/unplug';
 import {observer} from 'mobx-react-lite';
+import {ActionRow} from '../cells/action_row';
 import {Card} from '../layout/card';
 import {useStore} from '../store_context';
-import {ActionRow} from './action_row';
 import {PROVIDERS} from './status_text';
 import {SyncStatus} from './sync_status';
 

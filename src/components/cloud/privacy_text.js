@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/tokens';
 import {AppText} from '../controls/app_text';
-import {useServices} from '../store_context';
+import {useStore} from '../store_context';
 import {PROVIDERS} from './status_text';
 
 export function PrivacyText() {
-  const {name} = PROVIDERS[useServices().cloudStorage.provider];
+  const {name} = PROVIDERS[useStore().services.cloudStorage.provider];
   return (
     <View style={styles.paragraphs}>
       <AppText variant="callout">

@@ -1,20 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {
-  getSheetStack,
-  registerSheet,
-  SheetManager,
-} from 'react-native-actions-sheet';
+import {isSheetOpen, showPlusAd} from '../sheets/prompts';
 import {useStore} from '../store_context';
-import {PlusAdSheet} from './plus_ad_sheet';
-
-const SHEET_ID = 'plus-ad';
-
-registerSheet(SHEET_ID, PlusAdSheet);
-
-function showAdSheet(payload) {
-  SheetManager.show(SHEET_ID, {payload, context: 'global'});
-}
 
 /** Allows an ad only over an uncovered board, and draws the AdSlot's card. */
 export function AdHost() {
@@ -24,13 +11,12 @@ export function AdHost() {
   useEffect(() => {
     ads.setHost({
       canShowAd: () =>
-        navigation.getCurrentRoute().name === 'BoardPager' &&
-        getSheetStack().length === 0,
+        navigation.getCurrentRoute().name === 'BoardPager' && !isSheetOpen(),
     });
     return () => ads.setHost(null);
   }, [ads, navigation]);
 
-  useEffect(() => services.adSlot.subscribe(showAdSheet), [services]);
+  useEffect(() => services.adSlot.subscribe(showPlusAd), [services]);
 
   return null;
 }

@@ -2,18 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {ScrollView, useSheetRef} from 'react-native-actions-sheet';
 import {SPACING} from '../../theme/tokens';
-import {useIsPhoneLandscape} from '../appearance/use_is_phone_landscape';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
+import {useWindowLayout} from '../layout/use_window_layout';
 import {Sheet} from '../sheets/sheet';
 import {PlusHeading} from './plus_heading';
 
 const HERO_WIDTH = 280;
+const MIN_HEIGHT_FOR_HERO = 500;
 
 export function PlusAdSheet({payload: {price}}) {
   const navigation = useNavigation();
   const sheetRef = useSheetRef();
-  const isLandscape = useIsPhoneLandscape();
+  const {scaledHeight} = useWindowLayout();
 
   function openPlus() {
     sheetRef.current.hide();
@@ -27,7 +28,7 @@ export function PlusAdSheet({payload: {price}}) {
           Ad · at most once a day
         </AppText>
         <PlusHeading
-          heroWidth={isLandscape ? 0 : HERO_WIDTH}
+          heroWidth={scaledHeight >= MIN_HEIGHT_FOR_HERO ? HERO_WIDTH : 0}
           message={`Every theme, marker and color, and no more ads. Pay ${price} once.`}
         />
         <View>

@@ -7,7 +7,7 @@ import {formatDay} from '../../utils/time';
 import {Row} from '../cells/row';
 import {Button} from '../controls/button';
 import {confirmAction} from '../sheets/prompts';
-import {useServices, useStore} from '../store_context';
+import {useStore} from '../store_context';
 import {MemberInitial} from './member_initial';
 
 const COLOR_IDS = ['blue', 'green', 'purple', 'orange', 'pink', 'teal'];
@@ -46,7 +46,7 @@ function RemoveButton({boardId, member: {id, displayName}}) {
 }
 
 export function MemberRow({boardId, member, index, isUser, canRemove}) {
-  const {clock} = useServices();
+  const {clock} = useStore().services;
   const {isDark} = useColors();
   const {displayName, role, joinedAt} = member;
   const color = getMarkerColor(COLOR_IDS[index % COLOR_IDS.length], isDark);

@@ -1,5 +1,4 @@
 import {getErrorMessage} from '../../stores/sharing/error_messages';
-import {confirmAction} from '../sheets/prompts';
 
 /** Returns the texts of stopping sharing as board's owner, or leaving as a member. */
 export function getEndingTexts({sharing}, {name, membership}) {
@@ -22,10 +21,6 @@ export function getEndingTexts({sharing}, {name, membership}) {
       : 'Everyone else loses the board. You keep a private copy.',
     resultMessage: `“${name}” is private again`,
   };
-}
-
-export function confirmEnding({confirmLabel, title, message}) {
-  return confirmAction({confirmLabel, title, message, isDestructive: true});
 }
 
 /** Ends the membership, shows the result, and resolves to whether it succeeded. */

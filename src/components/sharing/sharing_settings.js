@@ -3,11 +3,11 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {observer} from 'mobx-react-lite';
 import {Row} from '../cells/row';
+import {SwitchRow} from '../cells/switch_row';
 import {Card} from '../layout/card';
 import {useStore} from '../store_context';
 import {promptDisplayName} from './display_name';
 import {NotificationBanner} from './notification_banner';
-import {SwitchRow} from './switch_row';
 
 export const SharingSettings = observer(function SharingSettings() {
   const {settings} = useStore();

@@ -53,6 +53,15 @@ export function showNoteEditor() {
   return showSheet('note-editor');
 }
 
+/** Takes {price}. */
+export function showPlusAd(options) {
+  return showSheet('plus-ad', options);
+}
+
+export function isSheetOpen() {
+  return getSheetStack().length > 0;
+}
+
 /** Dismisses every sheet but the note editor, and resolves once they are gone. */
 export function hideDialogs() {
   const dialogs = getSheetStack().filter(({id}) => id !== 'note-editor');

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useIsPhoneLandscape} from '../../components/appearance/use_is_phone_landscape';
+import {StyleSheet, View} from 'react-native';
 import {Screen, useContentPadding} from '../../components/layout/screen';
+import {useWindowLayout} from '../../components/layout/use_window_layout';
 import {PlusBenefits} from '../../components/plus/plus_benefits';
 import {PlusHeading} from '../../components/plus/plus_heading';
 import {PurchaseActions} from '../../components/plus/purchase_actions';
@@ -22,10 +22,8 @@ const MIN_HEIGHT_FOR_FOOTER = 500;
 
 export const PlusScreen = observer(function PlusScreen() {
   const {isOwned, notice} = useStore().plus;
-  const {width, height, fontScale} = useWindowDimensions();
+  const {width, scaledHeight, isPhoneLandscape} = useWindowLayout();
   const {paddingHorizontal} = useContentPadding();
-  const isLandscape = useIsPhoneLandscape();
-  const scaledHeight = height / fontScale;
   const {maxHeroWidth, isCompact} = LAYOUTS.find(
     layout => scaledHeight >= layout.minWindowHeight,
   );
@@ -35,7 +33,7 @@ export const PlusScreen = observer(function PlusScreen() {
     : 'Pay once. Yours on all your devices.';
   const benefits = <PlusBenefits isOwned={isOwned} isCompact={isCompact} />;
 
-  if (isLandscape) {
+  if (isPhoneLandscape) {
     return (
       <Screen>
         <View style={styles.columns}>

@@ -1,8 +1,8 @@
 import {
-  confirmEnding,
   endMembership,
   getEndingTexts,
 } from '../../components/sharing/membership_ending';
+import {confirmAction} from '../../components/sheets/prompts';
 
 function getDeletionTexts(store, record) {
   const texts = getEndingTexts(store, record);
@@ -21,7 +21,7 @@ function getDeletionTexts(store, record) {
 export async function deleteSharedBoard(store, {record}) {
   const texts = getDeletionTexts(store, record);
   const hasEnded =
-    (await confirmEnding(texts)) &&
+    (await confirmAction({...texts, isDestructive: true})) &&
     (await endMembership(store, record.id, texts));
   const privateCopy = hasEnded && store.boards.getLiveBoard(record.id);
   if (privateCopy) {

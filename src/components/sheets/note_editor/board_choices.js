@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 import {SPACING} from '../../../theme/tokens';
-import {Chip} from '../../controls/chip';
+import {RadioChips} from '../../controls/radio_chips';
 import {useStore} from '../../store_context';
 import {OptionStrip} from './option_strip';
 
@@ -12,16 +12,11 @@ export const BoardChoices = observer(function BoardChoices({
   const {boards} = useStore();
   return (
     <OptionStrip label="Board" contentStyle={styles.choices}>
-      {boards.liveBoards.map(board => (
-        <Chip
-          key={board.id}
-          role="radio"
-          title={board.name}
-          isSelected={board.id === selectedId}
-          aria-checked={board.id === selectedId}
-          onPress={() => onSelect(board.id)}
-        />
-      ))}
+      <RadioChips
+        options={boards.liveBoards.map(board => board.record)}
+        selectedId={selectedId}
+        onSelect={onSelect}
+      />
     </OptionStrip>
   );
 });

@@ -1,24 +1,30 @@
 import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useColors} from '../../theme/use_colors';
-import {Row} from '../cells/row';
 import {confirmAction} from '../sheets/prompts';
+import {Row} from './row';
 
 /**
  * A row that is disabled, with a spinner, until the promise of onPress resolves.
  * With confirmation, the options of confirmAction, it asks first.
  */
-export function ActionRow({confirmation, onPress, tone = 'accent', ...props}) {
+export function ActionRow({
+  confirmation,
+  onPress,
+  tone = 'accent',
+  disabled = false,
+  ...props
+}) {
   const colors = useColors();
-  const [isBusy, setBusy] = useState(false);
+  const [isBusy, setIsBusy] = useState(false);
 
   async function handlePress() {
     if (confirmation && !(await confirmAction(confirmation))) {
       return;
     }
-    setBusy(true);
+    setIsBusy(true);
     await onPress();
-    setBusy(false);
+    setIsBusy(false);
   }
 
   return (
@@ -26,7 +32,7 @@ export function ActionRow({confirmation, onPress, tone = 'accent', ...props}) {
       {...props}
       tone={tone}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={disabled || isBusy}
       onPress={handlePress}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
     </Row>

@@ -1,7 +1,7 @@
 import {Switch} from 'react-native';
 import {LIGHT_COLORS} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
-import {Row} from '../cells/row';
+import {Row} from './row';
 
 export function SwitchRow({icon, title, isOn, onChange}) {
   const colors = useColors();
