@@ -10,14 +10,15 @@ export const EraserButton = observer(function EraserButton({board}) {
   const crossedCount = board.crossedNotes.length;
 
   function wipeBoard() {
-    if (board.crossedNotes.length === 0) {
+    if (board.crossedNotes.length > 0) {
+      eraser.wipeBoard(board);
+      services.haptics.playTap();
+    } else if (eraser.lastWipe?.boardId !== board.id) {
+      // After a wipe of this board, the message would cover Undo.
       services.toast.showMessage(
         'Nothing to erase. Tap a note to cross it off.',
       );
-      return;
     }
-    eraser.wipeBoard(board);
-    services.haptics.playTap();
   }
 
   return (

@@ -53,6 +53,16 @@ export function showNoteEditor() {
   return showSheet('note-editor');
 }
 
+/** Closes the note editor if it is open; showNoteEditor resolves to {isSuspended: true}. */
+export function suspendNoteEditor() {
+  if (getSheetStack().some(({id}) => id === 'note-editor')) {
+    SheetManager.hide('note-editor', {
+      payload: {isSuspended: true},
+      context: 'global',
+    });
+  }
+}
+
 /** Takes {price}. */
 export function showPlusAd(options) {
   return showSheet('plus-ad', options);

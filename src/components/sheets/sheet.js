@@ -1,16 +1,22 @@
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {MAX_CONTENT_WIDTH, RADII, SPACING} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
 import {AppText} from '../controls/app_text';
+import {DoubleTapGuard} from '../layout/double_tap_guard';
 
 const BACKDROP_PROPS = {role: 'button', 'aria-label': 'Close'};
 
 export function Sheet(props) {
   const colors = useColors();
+  const [isClosing, setIsClosing] = useState(false);
   return (
     <ActionSheet
       {...props}
+      onBeforeShow={() => setIsClosing(false)}
+      onBeforeClose={() => setIsClosing(true)}
+      ExtraOverlayComponent={<DoubleTapGuard key={isClosing} />}
       gestureEnabled
       defaultOverlayOpacity={0.45}
       backdropProps={BACKDROP_PROPS}
@@ -24,9 +30,9 @@ export function Sheet(props) {
 }
 
 /** A sheet with a title and an optional message above its scrolling content. */
-export function DialogSheet({title, message, children, ...props}) {
+export function DialogSheet({title, message, children}) {
   return (
-    <Sheet {...props}>
+    <Sheet>
       <ScrollView
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.dialog}>

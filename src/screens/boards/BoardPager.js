@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useLayoutEffect} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import {BoardPages} from '../../components/board/board_pages';
 import {PageDots} from '../../components/board/page_dots';
 import {UndoToast} from '../../components/board/undo_toast';
 import {BoardToolbar} from '../../components/header/board_toolbar';
+import {DoubleTapGuard} from '../../components/layout/double_tap_guard';
 import {WriteFailureBanner} from '../../components/layout/write_failure_banner';
 import {NotificationBanner} from '../../components/sharing/notification_banner';
 import {useStore} from '../../components/store_context';
@@ -25,12 +26,18 @@ export const BoardPagerScreen = observer(function BoardPagerScreen({
   const {boards, eraser} = useStore();
   const insets = useSafeAreaInsets();
   const {look} = boards.currentBoard;
+  const [undoCount, setUndoCount] = useState(0);
   useLinks();
   useNoteEditor();
 
   useLayoutEffect(() => {
     navigation.setOptions({statusBarStyle: look.isDark ? 'light' : 'dark'});
   }, [navigation, look.isDark]);
+
+  function undoWipe() {
+    eraser.undoWipe();
+    setUndoCount(undoCount + 1);
+  }
 
   const screenStyle = {
     backgroundColor: look.theme.backgroundColor,
@@ -53,14 +60,11 @@ export const BoardPagerScreen = observer(function BoardPagerScreen({
         <BoardPages key={boards.liveBoards.map(board => board.id).join()} />
         <View style={styles.overlay}>
           {eraser.lastWipe && (
-            <UndoToast
-              wipe={eraser.lastWipe}
-              look={look}
-              onUndo={eraser.undoWipe}
-            />
+            <UndoToast wipe={eraser.lastWipe} look={look} onUndo={undoWipe} />
           )}
           <PageDots />
         </View>
+        {undoCount > 0 && <DoubleTapGuard key={undoCount} />}
       </View>
     </Animated.View>
   );

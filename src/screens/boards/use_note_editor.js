@@ -1,10 +1,11 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useOpenPlus} from '../../components/plus/use_open_plus';
 import {
   confirmAction,
   hideDialogs,
   showNoteEditor,
+  suspendNoteEditor,
 } from '../../components/sheets/prompts';
 import {useStore} from '../../components/store_context';
 
@@ -23,15 +24,19 @@ export function useNoteEditor() {
   const navigation = useNavigation();
   const openPlus = useOpenPlus(() => navigation.popTo('BoardPager'));
   const isVisible = useIsFocused() && editor.isOpen;
+  const [reopenCount, setReopenCount] = useState(0);
 
   async function presentEditor() {
     await hideDialogs();
     const result = await showNoteEditor();
+    // Until closeEditor is called, the sheet returns with the pager.
+    if (result?.isSuspended) {
+      return;
+    }
     if (result?.needsPlus) {
-      // The editor store stays open, so the sheet returns with the pager.
       openPlus();
     } else if (editor.hasUnsavedText && !(await confirmDiscard())) {
-      await presentEditor();
+      setReopenCount(count => count + 1);
     } else {
       editor.closeEditor();
     }
@@ -41,6 +46,8 @@ export function useNoteEditor() {
   useEffect(() => {
     if (isVisible) {
       onVisible();
+    } else {
+      suspendNoteEditor();
     }
-  }, [isVisible]);
+  }, [isVisible, reopenCount]);
 }

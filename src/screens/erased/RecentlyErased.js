@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {ErasedRow} from '../../components/cells/erased_row';
 import {AppText} from '../../components/controls/app_text';
 import {CardSlice} from '../../components/layout/card';
+import {DoubleTapGuard} from '../../components/layout/double_tap_guard';
 import {EmptyState} from '../../components/layout/empty_state';
 import {Screen, useContentPadding} from '../../components/layout/screen';
 import {confirmAction} from '../../components/sheets/prompts';
@@ -53,25 +54,33 @@ export const RecentlyErasedScreen = observer(function RecentlyErasedScreen() {
     );
   }
   return (
-    <FlashList
-      data={records}
-      keyExtractor={record => `${record.boardId}:${record.id}`}
-      contentContainerStyle={padding}
-      renderItem={({item, index}) => (
-        <CardSlice isFirst={index === 0} isLast={index === records.length - 1}>
-          <ErasedRow
-            record={item}
-            onRestore={restoreRecord}
-            onPurge={purgeRecord}
-          />
-        </CardSlice>
-      )}
-      ListHeaderComponent={
-        <AppText variant="caption" tone="secondaryText" style={styles.caption}>
-          {RETENTION_MESSAGE}
-        </AppText>
-      }
-    />
+    <>
+      <FlashList
+        data={records}
+        keyExtractor={record => `${record.boardId}:${record.id}`}
+        contentContainerStyle={padding}
+        renderItem={({item, index}) => (
+          <CardSlice
+            isFirst={index === 0}
+            isLast={index === records.length - 1}>
+            <ErasedRow
+              record={item}
+              onRestore={restoreRecord}
+              onPurge={purgeRecord}
+            />
+          </CardSlice>
+        )}
+        ListHeaderComponent={
+          <AppText
+            variant="caption"
+            tone="secondaryText"
+            style={styles.caption}>
+            {RETENTION_MESSAGE}
+          </AppText>
+        }
+      />
+      <DoubleTapGuard key={records.length} />
+    </>
   );
 });
 

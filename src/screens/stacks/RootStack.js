@@ -1,9 +1,10 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {BackButton} from '../../components/header/back_button';
 import {NewBoardButton} from '../../components/header/new_board_button';
+import {DoubleTapGuard} from '../../components/layout/double_tap_guard';
 import {AdHost} from '../../components/plus/ad_host';
 import '../../components/sheets/sheets';
 import {resetSheetStack} from '../../components/sheets/prompts';
@@ -40,6 +41,7 @@ function createNavigationTheme(colors) {
 
 export function RootStack() {
   const colors = useColors();
+  const [routeKey, setRouteKey] = useState(null);
   useEffect(() => resetSheetStack, []);
 
   const screenOptions = {
@@ -50,7 +52,9 @@ export function RootStack() {
     statusBarStyle: colors.isDark ? 'light' : 'dark',
   };
   return (
-    <NavigationContainer theme={createNavigationTheme(colors)}>
+    <NavigationContainer
+      theme={createNavigationTheme(colors)}
+      onStateChange={({routes, index}) => setRouteKey(routes[index].key)}>
       <SheetProvider>
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen
@@ -91,6 +95,7 @@ export function RootStack() {
             options={{headerTitle: ''}}
           />
         </Stack.Navigator>
+        {routeKey && <DoubleTapGuard key={routeKey} />}
         <AdHost />
       </SheetProvider>
     </NavigationContainer>
