@@ -88,9 +88,7 @@ it('lists a deleted board in Recently Erased with its date', async () => {
   await deleteWorkBoard();
   await pressButton('Recently Erased');
 
-  expect(
-    screen.getByText(/^Erased today · Board with 3 notes$/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/^Erased today with 3 notes$/)).toBeOnTheScreen();
 });
 
 it('shows "Nothing erased" after the last item is deleted for good', async () => {

@@ -1,9 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DAY_MS} from '../../src/utils/time';
 import {
   addNote,
   advanceTime,
   pressButton,
+  pressControl,
   renderApp,
   startAppStore,
   typeText,
@@ -79,7 +80,7 @@ describe('Settings', () => {
     ['Note added', {notifyAdded: false, notifyChecked: true}],
     ['Note checked', {notifyAdded: true, notifyChecked: false}],
   ])('turns off "%s"', async (label, expectedToggles) => {
-    fireEvent(screen.getByLabelText(label), 'valueChange', false);
+    await pressControl('switch', label);
     await advanceTime();
 
     expect(serverMember).toMatchObject(expectedToggles);

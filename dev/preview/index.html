@@ -39,6 +39,11 @@
         field-sizing: content;
       }
 
+      /* As in Yoga: an icon keeps its size in a crowded row. */
+      svg {
+        flex-shrink: 0;
+      }
+
       /* react-native-web ignores thumbColor on a switch that is on. */
       div:has(+ input[role='switch']) {
         background-color: white !important;

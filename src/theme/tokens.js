@@ -47,6 +47,9 @@ export const TYPOGRAPHY = {
   title: {fontFamily: FONTS.markerBold, fontSize: 30, lineHeight: 40},
 };
 
+/** The largest font scale of titles, fixed bars and badges. Other text has no cap. */
+export const FONT_SCALE_CAP = 1.4;
+
 export const SPACING = {
   xs: 4,
   sm: 8,

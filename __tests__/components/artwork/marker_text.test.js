@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {PixelRatio} from 'react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {Path} from 'react-native-svg';
 import {MarkerText} from '../../../src/components/artwork/marker_text';
@@ -45,8 +46,11 @@ function getHiddenWidth() {
   return transform[0].translateX;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+function setFontScale(fontScale) {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+}
+
+beforeEach(() => setFontScale(1));
 
 it('mounts no SVG for open text', () => {
   render(createText(false));
@@ -60,6 +64,14 @@ it('draws one stroke per line height until line metrics arrive', () => {
   reportBox(3);
 
   expect(getStrokeLengths()).toHaveLength(3);
+});
+
+it('estimates the lines at the system text size', () => {
+  setFontScale(2);
+  render(createText(true));
+  reportLayout({width: WIDTH, height: 2 * LINE_HEIGHT});
+
+  expect(getStrokeLengths()).toHaveLength(1);
 });
 
 it('fits each stroke to the width of its line', () => {

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/tokens';
+import {FontScaleCap} from '../controls/app_text';
 import {SegmentedControl} from '../controls/segmented_control';
 import {useContentPadding} from '../layout/screen';
 import {useWindowLayout} from '../layout/use_window_layout';
@@ -21,7 +22,8 @@ const PREVIEW_SIZES = [
   {minWindowHeight: 1000, height: 380, fontSize: 24, iconSize: 136},
   {minWindowHeight: 780, height: 216, fontSize: 18, iconSize: 96},
   {minWindowHeight: 640, height: 166, fontSize: 16, iconSize: 84},
-  {minWindowHeight: 0, height: 131, fontSize: 14, iconSize: 72},
+  {minWindowHeight: 320, height: 131, fontSize: 14, iconSize: 72},
+  {minWindowHeight: 0, height: 107, fontSize: 14, iconSize: 60},
 ];
 
 /** In landscape, the fraction of the content's width that the tabs and tiles take. */
@@ -56,7 +58,11 @@ export function LookPicker({onApply}) {
       />
     </>
   );
-  const applyButton = <ApplyButton visibleKind={kind} onPress={onApply} />;
+  const applyButton = (
+    <FontScaleCap>
+      <ApplyButton visibleKind={kind} onPress={onApply} />
+    </FontScaleCap>
+  );
 
   if (isPhoneLandscape) {
     return (

@@ -55,5 +55,6 @@ export function BoardSurface({
 }
 
 const styles = StyleSheet.create({
-  content: {flex: 1, overflow: 'hidden'},
+  // With flex: 1, Yoga would not size a board without a height by its content.
+  content: {flexGrow: 1, flexShrink: 1, overflow: 'hidden'},
 });

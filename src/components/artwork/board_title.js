@@ -1,15 +1,16 @@
 import {StyleSheet, Text, View} from 'react-native';
 import {UNDERLINE_HEIGHT, buildUnderlineSvg} from '../../theme/artwork/strokes';
-import {TYPOGRAPHY} from '../../theme/tokens';
+import {FONT_SCALE_CAP, TYPOGRAPHY} from '../../theme/tokens';
 import {FittedArtwork} from './fitted_artwork';
 
 /** A board's name with its underline. */
-export function BoardTitle({text, look}) {
+export function BoardTitle({text, look, numberOfLines}) {
   return (
     <View style={styles.container}>
       <Text
         accessibilityRole="header"
-        numberOfLines={2}
+        maxFontSizeMultiplier={FONT_SCALE_CAP}
+        numberOfLines={numberOfLines}
         style={[styles.text, {color: look.inkColor}]}>
         {text}
       </Text>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {PixelRatio, StyleSheet, Text, View} from 'react-native';
 import {CROSSED_TEXT_OPACITY} from '../../theme/artwork/strokes';
 import {TYPOGRAPHY} from '../../theme/tokens';
 import {CrossingStrokes} from './crossing_strokes';
@@ -15,6 +15,7 @@ export function MarkerText({
   strokeStyle,
   seed,
   textStyle,
+  allowFontScaling = true,
   ...textProps
 }) {
   const [lines, setLines] = useState(null);
@@ -25,11 +26,13 @@ export function MarkerText({
   }
 
   const style = [styles.text, textStyle, {color}, isCrossed && styles.crossed];
+  const fontScale = allowFontScaling ? PixelRatio.getFontScale() : 1;
   const storeLines = event => setLines(event.nativeEvent.lines);
   return (
     <View style={styles.container}>
       <Text
         {...textProps}
+        allowFontScaling={allowFontScaling}
         onTextLayout={isCrossed ? storeLines : undefined}
         style={style}>
         {text}
@@ -37,7 +40,7 @@ export function MarkerText({
       {isCrossed && (
         <CrossingStrokes
           lines={lines}
-          lineHeight={StyleSheet.flatten(style).lineHeight}
+          lineHeight={StyleSheet.flatten(style).lineHeight * fontScale}
           strokeStyle={strokeStyle}
           seed={seed}
           color={color}

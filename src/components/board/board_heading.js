@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import {SPACING} from '../../theme/tokens';
+import {FONT_SCALE_CAP, SPACING} from '../../theme/tokens';
 import {BoardTitle} from '../artwork/board_title';
 import {AppText} from '../controls/app_text';
 
 export const BoardHeading = observer(function BoardHeading({board}) {
   return (
     <View style={styles.heading}>
-      <BoardTitle text={board.name} look={board.look} />
+      <BoardTitle text={board.name} look={board.look} numberOfLines={2} />
       <BoardSummary board={board} />
     </View>
   );
@@ -21,7 +21,8 @@ const BoardSummary = observer(function BoardSummary({board}) {
   return (
     <AppText
       variant="caption"
-      style={[styles.summary, {color: board.look.secondaryInkColor}]}>
+      maxFontSizeMultiplier={FONT_SCALE_CAP}
+      style={{color: board.look.secondaryInkColor}}>
       {board.summary}
     </AppText>
   );
@@ -30,11 +31,12 @@ const BoardSummary = observer(function BoardSummary({board}) {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
     paddingHorizontal: SPACING.section,
   },
-  summary: {flexShrink: 0, marginTop: SPACING.lg},
 });

@@ -1,6 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, Text, View} from 'react-native';
-import {LIGHT_COLORS, RADII, TYPOGRAPHY} from '../../theme/tokens';
+import {
+  FONT_SCALE_CAP,
+  LIGHT_COLORS,
+  RADII,
+  TYPOGRAPHY,
+} from '../../theme/tokens';
 import {EraserArt} from '../artwork/eraser_art';
 import {Touchable} from '../controls/touchable';
 import {useStore} from '../store_context';
@@ -29,7 +34,7 @@ export const EraserButton = observer(function EraserButton({board}) {
       <EraserArt markerSet={board.look.markerSet} width={88} />
       {crossedCount > 0 && (
         <View style={styles.badge}>
-          <Text maxFontSizeMultiplier={1.4} style={styles.count}>
+          <Text maxFontSizeMultiplier={FONT_SCALE_CAP} style={styles.count}>
             {crossedCount}
           </Text>
         </View>

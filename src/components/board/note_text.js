@@ -1,10 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import {getMarkerColor} from '../../theme/catalog';
 import {SPACING, TYPOGRAPHY} from '../../theme/tokens';
 import {MarkerText} from '../artwork/marker_text';
 
 export const SINGLE_LINE_ROW_HEIGHT =
-  TYPOGRAPHY.note.lineHeight + 2 * SPACING.md;
+  TYPOGRAPHY.note.lineHeight * PixelRatio.getFontScale() + 2 * SPACING.md;
 
 /** A note as it is written on a board. children are drawn at the end of the row. */
 export function NoteText({note, look, children}) {

@@ -21,7 +21,7 @@ export const PageDots = observer(function PageDots() {
       : [];
 
   return (
-    <View role="tablist" style={styles.dots}>
+    <View testID="page-dots" role="tablist" style={styles.dots}>
       {visibleBoards.map(board => (
         <Touchable
           key={board.id}

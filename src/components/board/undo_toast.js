@@ -37,7 +37,7 @@ export function UndoToast({wipe, look, onUndo}) {
   return (
     <View style={[styles.toast, {backgroundColor: colors.background}]}>
       <Text style={[styles.message, {color: colors.text}]}>{message}</Text>
-      <Touchable onPress={() => onUndo()} style={styles.button}>
+      <Touchable onPress={onUndo} style={styles.button}>
         <Text style={[TYPOGRAPHY.label, {color: colors.accent}]}>Undo</Text>
       </Touchable>
       <Animated.View
@@ -61,7 +61,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     overflow: 'hidden',
   },
-  message: {...TYPOGRAPHY.callout, flex: 1, paddingLeft: SPACING.lg},
+  message: {
+    ...TYPOGRAPHY.callout,
+    flex: 1,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   button: {
     justifyContent: 'center',
     minHeight: 50,

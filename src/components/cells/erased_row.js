@@ -10,6 +10,14 @@ import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {useStore} from '../store_context';
 
+function describeNote(board, day) {
+  return `Erased ${day} from ${board ? `“${board.name}”` : 'a deleted board'}`;
+}
+
+function describeBoard(board, day) {
+  return `Erased ${day} with ${formatCount(board?.notes.length ?? 0, 'note')}`;
+}
+
 /** An erased note or board. */
 export const ErasedRow = observer(function ErasedRow({
   record,
@@ -21,9 +29,7 @@ export const ErasedRow = observer(function ErasedRow({
   const isNote = Boolean(record.boardId);
   const board = records.boardsById.get(record.boardId ?? record.id);
   const title = record.text ?? record.name;
-  const origin = isNote
-    ? (board?.name ?? 'Deleted board')
-    : `Board with ${formatCount(board?.notes.length ?? 0, 'note')}`;
+  const day = formatDay(record.erasedAt, services.clock.now());
 
   return (
     <View style={styles.row}>
@@ -39,7 +45,7 @@ export const ErasedRow = observer(function ErasedRow({
             {title}
           </AppText>
           <AppText variant="caption" tone="secondaryText">
-            Erased {formatDay(record.erasedAt, services.clock.now())} · {origin}
+            {isNote ? describeNote(board, day) : describeBoard(board, day)}
           </AppText>
         </View>
       </View>

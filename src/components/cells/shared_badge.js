@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import {StyleSheet, View} from 'react-native';
-import {RADII, SPACING} from '../../theme/tokens';
+import {FONT_SCALE_CAP, RADII, SPACING} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
 import {AppText} from '../controls/app_text';
 
@@ -9,7 +9,10 @@ export function SharedBadge() {
   return (
     <View style={[styles.badge, {backgroundColor: colors.accentFill}]}>
       <Users size={14} color={colors.accent} />
-      <AppText variant="captionBold" tone="accent">
+      <AppText
+        variant="captionBold"
+        tone="accent"
+        maxFontSizeMultiplier={FONT_SCALE_CAP}>
         Shared
       </AppText>
     </View>

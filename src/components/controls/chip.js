@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {MIN_TARGET_SIZE, RADII, SPACING} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
 import {AppText} from './app_text';
@@ -16,11 +16,7 @@ export function Chip({title, icon: Icon, isSelected = false, ...props}) {
         style={styles.title}>
         {title}
       </AppText>
-      {Icon && (
-        <View>
-          <Icon size={18} color={colors.text} />
-        </View>
-      )}
+      {Icon && <Icon size={18} color={colors.text} />}
     </Touchable>
   );
 }
@@ -31,6 +27,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
+    maxWidth: 240,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.pill,

@@ -4,7 +4,10 @@ import {useColors} from '../../theme/use_colors';
 import {AppText} from './app_text';
 import {Touchable} from './touchable';
 
-/** Tabs for options of the form {id, label}. They wrap when text is large. */
+/** The largest font scale at which five tabs fit in one row on the smallest phone. */
+const MAX_FONT_SCALE = 1.2;
+
+/** Tabs for options of the form {id, label}. */
 export function SegmentedControl({options, selectedId, onSelect}) {
   const colors = useColors();
   const selectedStyle = {
@@ -21,6 +24,7 @@ export function SegmentedControl({options, selectedId, onSelect}) {
           style={[styles.segment, id === selectedId && selectedStyle]}>
           <AppText
             variant="captionBold"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             tone={id === selectedId ? 'text' : 'secondaryText'}>
             {label}
           </AppText>

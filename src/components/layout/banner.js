@@ -4,20 +4,22 @@ import {RADII, SPACING} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
 import {AppText} from '../controls/app_text';
 
-/** A warning that stays in view. children are its actions. */
+/** A warning that stays in view. children are its actions, which wrap below message. */
 export function Banner({icon: Icon = TriangleAlert, message, style, children}) {
   const colors = useColors();
   return (
     <View style={[styles.banner, {backgroundColor: colors.warningFill}, style]}>
-      <Icon size={20} color={colors.warning} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="callout"
-        style={styles.message}>
-        {message}
-      </AppText>
-      {children}
+      <View style={styles.content}>
+        <Icon size={20} color={colors.warning} />
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="callout"
+          style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -25,9 +27,19 @@ export function Banner({icon: Icon = TriangleAlert, message, style, children}) {
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    paddingLeft: SPACING.md,
+    justifyContent: 'flex-end',
     borderRadius: RADII.control,
   },
-  message: {flex: 1, padding: SPACING.md},
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  message: {flexShrink: 1},
+  actions: {flexDirection: 'row', alignItems: 'center'},
 });

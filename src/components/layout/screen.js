@@ -1,6 +1,10 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_CONTENT_WIDTH, SPACING} from '../../theme/tokens';
+import {useWindowLayout} from './use_window_layout';
+
+/** With large text, a fixed footer would cover most of a shorter window. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 350;
 
 /** Returns padding that centers a screen's content and clears the safe area. */
 export function useContentPadding() {
@@ -16,15 +20,22 @@ export function useContentPadding() {
   };
 }
 
-/** The scrolling body of a screen, above an optional fixed footer. */
+/** The scrolling body of a screen, above an optional footer. */
 export function Screen({footer, children}) {
   const padding = useContentPadding();
+  const isFooterFixed =
+    useWindowLayout().scaledHeight >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <View style={styles.screen}>
       <ScrollView contentContainerStyle={[styles.content, padding]}>
         {children}
+        {footer && !isFooterFixed && (
+          <View style={styles.footer}>{footer}</View>
+        )}
       </ScrollView>
-      {footer && <View style={[styles.footer, padding]}>{footer}</View>}
+      {footer && isFooterFixed && (
+        <View style={[styles.footer, padding]}>{footer}</View>
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ export const WriteFailureBanner = observer(function WriteFailureBanner({
   }
   return (
     <Banner
-      message="Your latest changes aren’t saved yet. Squeaky keeps trying; freeing up storage may help."
+      message="Your latest changes aren’t saved yet. Try freeing up some storage."
       style={style}
     />
   );

@@ -8,7 +8,7 @@ import {Banner} from '../layout/banner';
 const BANNERS_BY_NOTICE = {
   cancelled: {
     icon: CircleX,
-    message: 'Purchase cancelled. You weren’t charged.',
+    message: 'Purchase canceled. You weren’t charged.',
   },
   pending: {
     icon: Hourglass,

@@ -1,10 +1,13 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPACING} from '../../theme/tokens';
 import {BoardPreview} from '../artwork/board_preview';
 import {AppText} from '../controls/app_text';
 
+const MESSAGE_WIDTH = 250;
+
 /** A small picture of a board, above a line of explanation. */
 export function BoardIntro({look, title, notes, message}) {
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.intro}>
       <BoardPreview
@@ -18,7 +21,7 @@ export function BoardIntro({look, title, notes, message}) {
         variant="callout"
         tone="secondaryText"
         align="center"
-        style={styles.message}>
+        style={{maxWidth: MESSAGE_WIDTH * fontScale}}>
         {message}
       </AppText>
     </View>
@@ -28,5 +31,4 @@ export function BoardIntro({look, title, notes, message}) {
 const styles = StyleSheet.create({
   intro: {alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.sm},
   preview: {width: 190, height: 132},
-  message: {maxWidth: 250},
 });

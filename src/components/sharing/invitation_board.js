@@ -4,7 +4,7 @@ import {
   getThemeLookIds,
   resolveLook,
 } from '../../theme/catalog';
-import {SPACING} from '../../theme/tokens';
+import {FONT_SCALE_CAP, SPACING} from '../../theme/tokens';
 import {BoardSurface} from '../artwork/board_surface';
 import {BoardTitle} from '../artwork/board_title';
 import {MarkerArt} from '../artwork/marker_art';
@@ -17,7 +17,10 @@ export function InvitationBoard({boardName, inviterName}) {
   return (
     <BoardSurface look={LOOK} frameWidth={8} style={styles.board}>
       <View style={styles.content}>
-        <AppText variant="note" style={styles.inviter}>
+        <AppText
+          variant="note"
+          maxFontSizeMultiplier={FONT_SCALE_CAP}
+          style={styles.inviter}>
           {`${inviterName || 'Someone'} invites you to`}
         </AppText>
         <BoardTitle text={boardName} look={LOOK} />
@@ -38,7 +41,7 @@ const styles = StyleSheet.create({
   },
   content: {
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xxl,
     paddingBottom: 2 * SPACING.xxl,
   },

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import {SPACING} from '../../theme/tokens';
+import {FONT_SCALE_CAP, SPACING} from '../../theme/tokens';
 import {AppText} from '../controls/app_text';
 import {useStore} from '../store_context';
 import {MemberInitial} from './member_initial';
@@ -15,7 +15,10 @@ export const NoteBadge = observer(function NoteBadge({board, note}) {
     return (
       <View style={styles.mark}>
         <CloudOff size={16} color={color} />
-        <AppText variant="caption" maxFontSizeMultiplier={1.3} style={{color}}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={FONT_SCALE_CAP}
+          style={{color}}>
           Not shared
         </AppText>
       </View>

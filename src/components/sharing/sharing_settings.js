@@ -14,11 +14,10 @@ export const SharingSettings = observer(function SharingSettings() {
   const {displayName, notifyAdded, notifyChecked} = settings.record;
   return (
     <>
-      <Card>
+      <Card footnote="People on your shared boards see it.">
         <Row
           icon={UserRound}
           title="Display name"
-          subtitle="Shown on shared boards"
           value={displayName || 'Not set'}
           hasChevron
           onPress={() => promptDisplayName(settings, 'Save')}

@@ -26,6 +26,7 @@ export function PromptSheet({payload}) {
   const [text, setText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const error = getError(text);
+  const visibleError = hasSubmitted && error;
 
   function submitText() {
     setHasSubmitted(true);
@@ -51,10 +52,14 @@ export function PromptSheet({payload}) {
           returnKeyType="done"
           style={[
             styles.input,
-            {color: colors.text, backgroundColor: colors.background},
+            {
+              color: colors.text,
+              backgroundColor: colors.background,
+              borderColor: visibleError ? colors.destructive : colors.accent,
+            },
           ]}
         />
-        <ErrorText message={hasSubmitted && error} />
+        <ErrorText message={visibleError} />
       </View>
       <Button title={submitLabel} onPress={submitText} />
     </DialogSheet>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     ...TYPOGRAPHY.body,
     minHeight: 52,
     paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
     borderRadius: RADII.control,
   },
 });

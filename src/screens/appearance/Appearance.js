@@ -46,7 +46,7 @@ export const AppearanceScreen = observer(function AppearanceScreen({
           icon={SquareDashed}
           title="This board is gone"
           message="It was deleted on another device, or is no longer shared with you.">
-          <Button title="Back to your boards" onPress={showBoards} />
+          <Button title="Back to my boards" onPress={showBoards} />
         </EmptyState>
       </Screen>
     );

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BoardPages} from '../../components/board/board_pages';
 import {PageDots} from '../../components/board/page_dots';
 import {UndoToast} from '../../components/board/undo_toast';
+import {FontScaleCap} from '../../components/controls/app_text';
 import {BoardToolbar} from '../../components/header/board_toolbar';
 import {DoubleTapGuard} from '../../components/layout/double_tap_guard';
 import {WriteFailureBanner} from '../../components/layout/write_failure_banner';
@@ -50,10 +51,12 @@ export const BoardPagerScreen = observer(function BoardPagerScreen({
     <Animated.View style={[styles.fill, BACKGROUND_TRANSITION, screenStyle]}>
       <View style={styles.header}>
         <BoardToolbar board={boards.currentBoard} />
-        <WriteFailureBanner style={styles.banner} />
-        {boards.currentBoard.isShared && (
-          <NotificationBanner isDismissible style={styles.banner} />
-        )}
+        <FontScaleCap>
+          <WriteFailureBanner style={styles.banner} />
+          {boards.currentBoard.isShared && (
+            <NotificationBanner isDismissible style={styles.banner} />
+          )}
+        </FontScaleCap>
       </View>
       <View style={styles.fill}>
         {/* The native pager keeps its index when pages move, so it is remounted. */}

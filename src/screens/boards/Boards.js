@@ -1,5 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import {observer} from 'mobx-react-lite';
+import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {BoardRow} from '../../components/cells/board_row';
 import {Row} from '../../components/cells/row';
@@ -12,10 +13,24 @@ import {useStore} from '../../components/store_context';
 import {SPACING} from '../../theme/tokens';
 import {showBoardMenu} from './board_menu';
 
+/** Returns a ref for the list, which scrolls to its end when boardCount grows. */
+function useScrollToNewBoard(boardCount) {
+  const listRef = useRef(null);
+  const previousCount = useRef(boardCount);
+  useEffect(() => {
+    if (boardCount > previousCount.current) {
+      listRef.current.scrollToEnd();
+    }
+    previousCount.current = boardCount;
+  }, [boardCount]);
+  return listRef;
+}
+
 export const BoardsScreen = observer(function BoardsScreen({navigation}) {
   const store = useStore();
   const {boards, erased} = store;
   const padding = useContentPadding();
+  const listRef = useScrollToNewBoard(boards.liveBoards.length);
 
   function openBoard(board) {
     boards.selectBoard(board.id);
@@ -24,6 +39,7 @@ export const BoardsScreen = observer(function BoardsScreen({navigation}) {
 
   return (
     <ReorderableList
+      ref={listRef}
       data={boards.liveBoards}
       onMove={boards.moveBoard}
       contentContainerStyle={padding}

@@ -17,9 +17,6 @@ const LAYOUTS = [
   {minWindowHeight: 0, maxHeroWidth: 0, isCompact: true},
 ];
 
-/** With large text, a fixed footer would cover most of a shorter window. */
-const MIN_HEIGHT_FOR_FOOTER = 500;
-
 export const PlusScreen = observer(function PlusScreen() {
   const {isOwned, notice} = useStore().plus;
   const {width, scaledHeight, isPhoneLandscape} = useWindowLayout();
@@ -46,13 +43,11 @@ export const PlusScreen = observer(function PlusScreen() {
       </Screen>
     );
   }
-  const hasFooter = scaledHeight >= MIN_HEIGHT_FOR_FOOTER;
   return (
-    <Screen footer={hasFooter && <PurchaseActions />}>
+    <Screen footer={<PurchaseActions />}>
       <View style={styles.content}>
         <PlusHeading heroWidth={heroWidth} message={message} />
         {benefits}
-        {!hasFooter && <PurchaseActions />}
       </View>
     </Screen>
   );

@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSheetRef} from 'react-native-actions-sheet';
 import {SPACING} from '../../../theme/tokens';
+import {FontScaleCap} from '../../controls/app_text';
 import {Button} from '../../controls/button';
 import {Chip} from '../../controls/chip';
 import {IconButton} from '../../controls/icon_button';
@@ -46,39 +47,43 @@ export const NoteEditorSheet = observer(function NoteEditorSheet() {
 
   return (
     <Sheet enableGesturesInScrollView={false}>
-      <View style={styles.header}>
-        <Chip
-          title={editor.board.name}
-          icon={isChoosingBoard ? ChevronUp : ChevronDown}
-          aria-label={`Board: ${editor.board.name}`}
-          aria-expanded={isChoosingBoard}
-          onPress={() => setIsChoosingBoard(!isChoosingBoard)}
-        />
-        <View style={styles.actions}>
-          {editor.originalNote && (
-            <IconButton
-              icon={Trash}
-              label="Delete"
-              tone="destructive"
-              onPress={eraseAndClose}
-            />
-          )}
-          <Button
-            title={noteCount > 1 ? `Save ${noteCount} notes` : 'Save'}
-            isCompact
-            disabled={editor.limitError !== null}
-            onPress={saveAndClose}
-            style={styles.save}
+      <FontScaleCap>
+        <View style={styles.header}>
+          <Chip
+            title={editor.board.name}
+            icon={isChoosingBoard ? ChevronUp : ChevronDown}
+            aria-label={`Board: ${editor.board.name}`}
+            aria-expanded={isChoosingBoard}
+            onPress={() => setIsChoosingBoard(!isChoosingBoard)}
           />
+          <View style={styles.actions}>
+            {editor.originalNote && (
+              <IconButton
+                icon={Trash}
+                label="Delete"
+                tone="destructive"
+                onPress={eraseAndClose}
+              />
+            )}
+            <Button
+              title={noteCount > 1 ? `Save ${noteCount} notes` : 'Save'}
+              isCompact
+              disabled={editor.limitError !== null}
+              onPress={saveAndClose}
+              style={styles.save}
+            />
+          </View>
         </View>
-      </View>
-      {isChoosingBoard && (
-        <BoardChoices selectedId={editor.board.id} onSelect={selectBoard} />
-      )}
-      <NoteInput
-        onSubmit={editor.originalNote ? saveAndClose : () => editor.saveDraft()}
-      />
-      <ColorSwatches onSelect={selectColor} />
+        {isChoosingBoard && (
+          <BoardChoices selectedId={editor.board.id} onSelect={selectBoard} />
+        )}
+        <NoteInput
+          onSubmit={
+            editor.originalNote ? saveAndClose : () => editor.saveDraft()
+          }
+        />
+        {!isChoosingBoard && <ColorSwatches onSelect={selectColor} />}
+      </FontScaleCap>
     </Sheet>
   );
 });
