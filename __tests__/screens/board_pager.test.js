@@ -32,6 +32,15 @@ it('says so when there is nothing to erase', async () => {
   );
 });
 
+it('shows no message over Undo when the eraser is tapped again', async () => {
+  const store = await renderAppWithNotes({crossedNotes: ['Rice']});
+  await pressButton('Erase crossed-off notes');
+
+  await pressButton('Erase crossed-off notes');
+
+  expect(store.services.toast.showMessage).not.toHaveBeenCalled();
+});
+
 it('offers undo for five seconds', async () => {
   await renderAppWithNotes({crossedNotes: ['Rice', 'Tea']});
   await pressButton('Erase crossed-off notes');

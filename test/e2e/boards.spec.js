@@ -4,11 +4,10 @@ import {
   expect,
   getButton,
   getNote,
+  LONG_PRESS_MS,
   openPreview,
   test,
 } from './support';
-
-const HOLD_MS = 800;
 
 test('acceptance 1: a fresh install shows one empty board', async ({page}) => {
   await openPreview(page);
@@ -96,7 +95,7 @@ test('notes survive a restart', async ({page}) => {
 test('a long press released in place opens the editor', async ({page}) => {
   await openPreview(page, {seed: 'demo'});
 
-  await dragPointer(getNote(page, 'Buy milk'), {holdMs: HOLD_MS});
+  await dragPointer(getNote(page, 'Buy milk'), {holdMs: LONG_PRESS_MS});
 
   await expect(page.getByLabel('Note text')).toHaveValue('Buy milk');
 });
@@ -105,16 +104,46 @@ test('dragging a note reorders it', async ({page}) => {
   await openPreview(page);
   await addNote(page, 'Rice\nBasil\nTea');
 
-  await dragPointer(getNote(page, 'Rice'), {holdMs: HOLD_MS, y: 130});
+  await dragPointer(getNote(page, 'Rice'), {holdMs: LONG_PRESS_MS, y: 130});
 
   await expect(page.getByRole('checkbox')).toHaveText(['Basil', 'Tea', 'Rice']);
+});
+
+test('dragging reorders a note in a scrolled list', async ({page}) => {
+  const lines = Array.from({length: 40}, (_, index) => `Note ${index + 1}`);
+  await openPreview(page);
+  await addNote(page, lines.join('\n'));
+  await expect(getNote(page, 'Note 40')).toBeInViewport({ratio: 1});
+
+  await dragPointer(getNote(page, 'Note 35'), {holdMs: LONG_PRESS_MS, y: 70});
+
+  await expect(getNote(page, /Note 3[4-7]/)).toHaveText([
+    'Note 34',
+    'Note 36',
+    'Note 35',
+    'Note 37',
+  ]);
+});
+
+test('Undo on another board restores the wiped board', async ({page}) => {
+  await openPreview(page, {seed: 'demo'});
+  await getButton(page, 'Erase crossed-off notes').click();
+  await page.getByRole('tab', {name: 'Groceries'}).click();
+
+  await getButton(page, 'Undo').click();
+
+  await page.getByRole('tab', {name: 'Today'}).click();
+  await expect(getNote(page, 'Call the dentist')).toBeChecked();
 });
 
 test('dragging a board reorders it', async ({page}) => {
   await openPreview(page, {seed: 'demo'});
   await getButton(page, 'Boards').click();
 
-  await dragPointer(getButton(page, /^Groceries/), {holdMs: HOLD_MS, y: -80});
+  await dragPointer(getButton(page, /^Groceries/), {
+    holdMs: LONG_PRESS_MS,
+    y: -80,
+  });
 
   await expect(getButton(page, /^Options for/).first()).toHaveAccessibleName(
     'Options for Groceries',
@@ -145,6 +174,20 @@ test('a new note on a long board is scrolled into view', async ({page}) => {
   await addNote(page, 'Buy milk');
 
   await expect(getNote(page, 'Buy milk')).toBeInViewport();
+});
+
+test('a new board at the end of a long list is scrolled into view', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 380});
+  await openPreview(page, {seed: 'demo'});
+  await getButton(page, 'Boards').click();
+
+  await getButton(page, 'New board').click();
+  await page.getByLabel('Board name').fill('Garden');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Garden/)).toBeInViewport();
 });
 
 test('a 200-character note and Save fit above a small phone’s keyboard', async ({

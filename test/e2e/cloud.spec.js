@@ -4,11 +4,10 @@ import {
   expect,
   getButton,
   getNote,
+  LONG_PRESS_MS,
   openPreview,
   test,
 } from './support';
-
-const HOLD_MS = 800;
 
 async function openDevice(context, device, parameters) {
   const page = await context.newPage();
@@ -40,7 +39,7 @@ test('two devices edit one note offline and keep both changes', async ({
 
   await context.setOffline(true);
   await phone.bringToFront();
-  await dragPointer(getNote(phone, 'Milk'), {holdMs: HOLD_MS});
+  await dragPointer(getNote(phone, 'Milk'), {holdMs: LONG_PRESS_MS});
   await phone.getByLabel('Note text').fill('Oat milk');
   await getButton(phone, 'Save').click();
   await tablet.bringToFront();

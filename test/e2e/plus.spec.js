@@ -1,4 +1,10 @@
-import {expect, getButton, openPreview, test} from './support';
+import {
+  expect,
+  getButton,
+  openPreview,
+  reopenOnThirdDay,
+  test,
+} from './support';
 
 const BUY_TITLE = 'Buy for $4.99';
 
@@ -8,16 +14,6 @@ async function openPlus(context, parameters) {
   await getButton(page, 'Settings').click();
   await getButton(page, /^Squeaky Plus/).click();
   return page;
-}
-
-/** Opens the app on each of the next two days, and runs past the ad's delay. */
-async function reopenOnThirdDay(page) {
-  for (let dayCount = 0; dayCount < 2; dayCount += 1) {
-    await page.clock.fastForward('24:00:00');
-    await page.reload();
-    await expect(getButton(page, 'New note')).toBeVisible();
-    await page.clock.runFor(5000);
-  }
 }
 
 test('acceptance 7: a restore on a second device unlocks Plus and removes ads', async ({

@@ -1,31 +1,17 @@
 import {expireInvite} from '../sharing/real_server';
 import {
   addNote,
+  answerPrompt,
   expect,
-  getButton,
   getNote,
   openPreview,
+  pressButtons,
+  shareBoard,
   test as baseTest,
 } from './support';
 
-function openDevice(page, parameters) {
-  const server = baseTest.info().config.metadata.serverUrl;
-  return openPreview(page, {server, ...parameters});
-}
-
-async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
-}
-
-async function answerPrompt(page, label, text) {
-  await page.getByLabel(label).fill(text);
-  await pressButtons(page, 'Continue');
-}
-
 async function pasteInviteLink(page, inviteUrl) {
-  await openDevice(page, {device: 'member'});
+  await openPreview(page, {device: 'member'});
   await pressButtons(page, 'Boards', 'Join with a code');
   await answerPrompt(page, 'Invite code or link', inviteUrl);
 }
@@ -48,16 +34,14 @@ const test = baseTest.extend({
 
   /** Robin's device, showing "Today". */
   owner: async ({page}, runTest) => {
-    await openDevice(page, {device: 'owner', seed: 'demo'});
+    await openPreview(page, {device: 'owner', seed: 'demo'});
     await runTest(page);
   },
 
   inviteUrl: async ({owner}, runTest) => {
-    await pressButtons(owner, 'Share', 'Invite with a link');
-    await answerPrompt(owner, 'Your name', 'Robin');
-    const text = await owner.getByTestId('share-sheet').textContent();
+    const inviteUrl = await shareBoard(owner, 'Robin');
     await pressButtons(owner, 'Back');
-    await runTest(/http\S+/.exec(text)[0]);
+    await runTest(inviteUrl);
   },
 
   /** A second device, in its own context so that it can go offline alone. */
@@ -118,7 +102,7 @@ test('acceptance 12: an expired invite link is no longer valid', async ({
   const {databaseSuffix} = test.info().config.metadata;
   expireInvite(databaseSuffix, inviteUrl.split('/').at(-1));
 
-  await openDevice(guest, {device: 'member', link: inviteUrl});
+  await openPreview(guest, {device: 'member', link: inviteUrl});
 
   await expect(
     guest.getByText('This invitation is no longer valid'),
