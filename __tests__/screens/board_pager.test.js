@@ -106,10 +106,10 @@ it('shows a banner until a failed write succeeds', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('shows another board when sync removes the current one', async () => {
+it('shows another board when the current one is erased', async () => {
   const store = await renderAppWithBoards(['Work']);
 
-  act(() => store.erased.purgeRecord(store.boards.currentBoard.record));
+  act(() => store.boards.eraseBoard(store.boards.currentBoard));
 
   expect(screen.getByRole('header', {name: 'Work'})).toBeVisible();
 });
