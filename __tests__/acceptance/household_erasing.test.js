@@ -87,6 +87,18 @@ it('keeps a shared board that the tablet erases before it learns of the share', 
   expect(getTexts(tablet)).toEqual(['Milk', 'Rice']);
 });
 
+it('ignores a tap on a note that another member has just purged', async () => {
+  await inviteMember(phone, maya);
+  const [milk] = getBoard(phone).notes;
+  eraseNote(maya, 'Milk');
+  maya.erased.purgeRecord(maya.erased.records[0]);
+  await runSync();
+
+  getBoard(phone).toggleNote(milk.id);
+
+  expect(getTexts(phone)).toEqual(['Rice']);
+});
+
 describe('a shared note that Maya restores', () => {
   beforeEach(async () => {
     await inviteMember(phone, maya);

@@ -1,5 +1,4 @@
 import {FakeCloudAccount} from '../../../dev/fakes/FakeCloudAccount';
-import {POLL_INTERVAL_MS} from '../../../src/sync/cloud/schedule';
 import {
   addNote,
   getAllTexts,
@@ -7,6 +6,7 @@ import {
   recordRequests,
   startDevice,
 } from '../../../test/cloud/devices';
+import {waitForSync} from '../../../test/household/devices';
 import {
   joinWithCode,
   startOwner,
@@ -18,10 +18,6 @@ const NOTE_TEXTS = {openNotes: ['Milk']};
 
 function startOnNewAccount(services) {
   return startDevice(new FakeCloudAccount(), services);
-}
-
-function waitForSync() {
-  return jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS);
 }
 
 async function startSyncedBoard() {

@@ -25,17 +25,22 @@ export const Invites = Base.named('Invites').actions(self => {
   }
 
   /** Shows a toast, because the Share screen closes with its board. */
-  function refuseRemovedBoard() {
-    self.services.toast.showMessage('That board is gone, so it wasn’t shared');
-    throw new ApiError('board_removed');
+  function requireLiveBoard(boardId) {
+    const board = self.root.boards.getLiveBoard(boardId);
+    if (!board) {
+      self.services.toast.showMessage(
+        'That board is gone, so it wasn’t shared',
+      );
+      throw new ApiError('board_removed');
+    }
+    return board;
   }
 
   /** Sync can share or remove the board during each await. */
   async function shareBoard(boardId) {
     const {boards, records, sharing} = self.root;
     await sharing.syncWithOwnDevices();
-    const {isShared, record} =
-      boards.getLiveBoard(boardId) ?? refuseRemovedBoard();
+    const {isShared, record} = requireLiveBoard(boardId);
     if (isShared) {
       return;
     }
@@ -43,18 +48,17 @@ export const Invites = Base.named('Invites').actions(self => {
     const membership = await requestMembership(token =>
       api.shareBoard(token, sharedBoardId, getSharedFields(record)),
     );
-    const board = boards.getLiveBoard(boardId);
-    if (!board) {
+    if (!boards.getLiveBoard(boardId)) {
       // Revision 0 deletes the server board only while it is empty.
       await sharing.identity.sendAsMember(membership.memberId, token =>
         api.stopSharing(token, sharedBoardId, 0),
       );
-      refuseRemovedBoard();
-    } else if (!board.isShared) {
+    }
+    const board = requireLiveBoard(boardId);
+    if (!board.isShared) {
+      const writer = self.root.getWriter();
       records.mergeChanges({
-        boards: [
-          createSharedBoard(board.record, membership, self.root.getWriter()),
-        ],
+        boards: [createSharedBoard(board.record, membership, writer)],
       });
     }
   }

@@ -128,6 +128,7 @@ export class BoardSync {
     if (this.replica.isFromNewEpoch(page)) {
       this.replica.resetProgress();
     }
+    // After a reset, page omits the changes between the cursor and since.
     if (since > this.replica.cursor) {
       return true;
     }
