@@ -1,4 +1,4 @@
-import {addDisposer, flow, types} from 'mobx-state-tree';
+import {addDisposer, flow, isAlive, types} from 'mobx-state-tree';
 import {v4 as createId} from 'uuid';
 import {Database, NewerFormatError} from '../storage/Database';
 import {SerialTask} from '../utils/SerialTask';
@@ -46,8 +46,9 @@ const Root = Base.named('Root')
     status: 'loading',
     hasWriteFailed: false,
     installationId: null,
-    database: new Database(self.services.storage, ({hasFailed}) =>
-      self.setWriteFailed(hasFailed),
+    database: new Database(
+      self.services.storage,
+      ({hasFailed}) => isAlive(self) && self.setWriteFailed(hasFailed),
     ),
   }))
   .views(self => ({
