@@ -42,7 +42,6 @@ export const ColorSwatches = observer(function ColorSwatches({onSelect}) {
 const styles = StyleSheet.create({
   swatches: {
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
   ring: {

@@ -58,7 +58,12 @@ export const NoteInput = observer(function NoteInput({onSubmit}) {
 });
 
 const styles = StyleSheet.create({
-  field: {flexShrink: 1, minHeight: 88, paddingHorizontal: SPACING.section},
+  field: {
+    flexShrink: 1,
+    minHeight: 88,
+    paddingHorizontal: SPACING.section,
+    paddingBottom: SPACING.sm,
+  },
   input: {
     ...TYPOGRAPHY.note,
     flexGrow: 1,
