@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {ScrollView, useSheetRef} from 'react-native-actions-sheet';
+import {useSheetRef} from 'react-native-actions-sheet';
 import {SPACING} from '../../theme/tokens';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {useWindowLayout} from '../layout/use_window_layout';
-import {Sheet} from '../sheets/sheet';
+import {Sheet, SheetScrollView} from '../sheets/sheet';
 import {PlusHeading} from './plus_heading';
 
 const HERO_WIDTH = 280;
@@ -23,7 +23,7 @@ export function PlusAdSheet({payload: {price}}) {
 
   return (
     <Sheet>
-      <ScrollView contentContainerStyle={styles.content}>
+      <SheetScrollView contentContainerStyle={styles.content}>
         <AppText variant="captionBold" tone="secondaryText" align="center">
           Ad · at most once a day
         </AppText>
@@ -39,7 +39,7 @@ export function PlusAdSheet({payload: {price}}) {
             onPress={() => sheetRef.current.hide()}
           />
         </View>
-      </ScrollView>
+      </SheetScrollView>
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import ActionSheet, {useScrollHandlers} from 'react-native-actions-sheet';
+import {LegacyScrollView} from 'react-native-gesture-handler';
 import {MAX_CONTENT_WIDTH, RADII, SPACING} from '../../theme/tokens';
 import {useColors} from '../../theme/use_colors';
 import {AppText} from '../controls/app_text';
@@ -29,11 +30,20 @@ export function Sheet(props) {
   );
 }
 
+/**
+ * The library's own ScrollView passes simultaneousHandlers to a component of
+ * Gesture Handler 3 that ignores it, so the sheet's drag would block scrolling.
+ */
+export function SheetScrollView(props) {
+  const scrollHandlers = useScrollHandlers();
+  return <LegacyScrollView {...props} {...scrollHandlers} bounces={false} />;
+}
+
 /** A sheet with a title and an optional message above its scrolling content. */
 export function DialogSheet({title, message, children}) {
   return (
     <Sheet>
-      <ScrollView
+      <SheetScrollView
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.dialog}>
         <AppText
@@ -49,7 +59,7 @@ export function DialogSheet({title, message, children}) {
           </AppText>
         )}
         {children}
-      </ScrollView>
+      </SheetScrollView>
     </Sheet>
   );
 }
