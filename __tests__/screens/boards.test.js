@@ -62,6 +62,17 @@ it('keeps an over-long name beside its error', async () => {
   );
 });
 
+it('keeps the name typed into a dismissed prompt', async () => {
+  await openBoards();
+  await pressButton('New board');
+  typeText('Board name', 'Gard');
+
+  await pressButton('Close');
+  await pressButton('New board');
+
+  expect(screen.getByLabelText('Board name')).toHaveDisplayValue('Gard');
+});
+
 it('renames a board', async () => {
   const store = await openBoards();
 

@@ -10,6 +10,9 @@ import {ErrorText} from '../controls/error_text';
 import {DialogSheet} from './sheet';
 import {useSheetFocus} from './use_sheet_focus';
 
+/** The text of dismissed prompts, which returns when the same prompt opens. */
+const draftsByKey = new Map();
+
 export function PromptSheet({payload}) {
   const {
     title,
@@ -23,14 +26,21 @@ export function PromptSheet({payload}) {
   const colors = useColors();
   const sheetRef = useSheetRef();
   const inputRef = useSheetFocus();
-  const [text, setText] = useState(initialText);
+  const draftKey = `${title}:${initialText}`;
+  const [text, setText] = useState(draftsByKey.get(draftKey) || initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const error = getError(text);
   const visibleError = hasSubmitted && error;
 
+  function changeText(nextText) {
+    setText(nextText);
+    draftsByKey.set(draftKey, nextText);
+  }
+
   function submitText() {
     setHasSubmitted(true);
     if (!error) {
+      draftsByKey.delete(draftKey);
       sheetRef.current.hide(normalizeText(text));
     }
   }
@@ -46,7 +56,7 @@ export function PromptSheet({payload}) {
           ref={inputRef}
           aria-label={label}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           onSubmitEditing={submitText}
           submitBehavior="submit"
           returnKeyType="done"
