@@ -6,6 +6,7 @@ const MEASURE_DELAY_MS = 500;
 /**
  * Returns list props that scroll to the end after the editor adds a note to
  * board, and follow the end until its rows are measured or the user scrolls.
+ * It jumps, because an animated scroll renders every row on the way.
  */
 export function useScrollToNewNote(board) {
   const {lastAddedNote} = useStore().editor;
@@ -19,7 +20,7 @@ export function useScrollToNewNote(board) {
       lastAddedNote.boardId === board.id
     ) {
       isFollowingEnd.current = true;
-      listRef.current.scrollToEnd();
+      listRef.current.scrollToEnd({animated: false});
     }
   }, [board, lastAddedNote]);
 
@@ -31,7 +32,7 @@ export function useScrollToNewNote(board) {
     ref: listRef,
     onContentSizeChange: (width, height) => {
       if (isFollowingEnd.current) {
-        listRef.current?.scrollToOffset({offset: height});
+        listRef.current?.scrollToOffset({offset: height, animated: false});
       }
     },
     onEndReached: () => setTimeout(stopFollowing, MEASURE_DELAY_MS),
