@@ -30,7 +30,7 @@ process.loadEnvFile(path.join(__dirname, 'server.env'));
 
 const server = spawn(
   findPythonExecutable(),
-  [path.join(__dirname, 'serve.py')],
+  [path.join(__dirname, 'serve.py'), ...process.argv.slice(2)],
   {env: {...process.env, PYTHONPATH: SERVER_DIRECTORY}, stdio: 'inherit'},
 );
 

@@ -1,6 +1,10 @@
-"""Creates and migrates the development database, then serves the API."""
+"""Creates and migrates the development database, then serves the API.
+
+With --check, it only verifies the prerequisites of the tests.
+"""
 
 import os
+import shutil
 import socket
 import sys
 from contextlib import suppress
@@ -38,6 +42,13 @@ def create_listener(host: str, port: int) -> socket.socket:
         sys.exit(f"Cannot listen on {host}:{port}. Set PORT ({os.strerror(error.errno)}).")
 
 
+def check_test_prerequisites() -> None:
+    django.setup()
+    create_database_if_missing()
+    if not shutil.which("redis-server"):
+        sys.exit("redis-server is not on PATH. Install Redis, which the fault tests start.")
+
+
 def run_server() -> None:
     listener = create_listener(os.environ["SERVER_HOST"], int(os.environ["PORT"]))
     local_url = f"http://localhost:{listener.getsockname()[1]}"
@@ -61,5 +72,8 @@ def run_server() -> None:
 
 
 if __name__ == "__main__":
-    with suppress(KeyboardInterrupt):
-        run_server()
+    if "--check" in sys.argv:
+        check_test_prerequisites()
+    else:
+        with suppress(KeyboardInterrupt):
+            run_server()
