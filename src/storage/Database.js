@@ -1,6 +1,6 @@
 import {waitMilliseconds} from '../utils/time';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 export const WRITE_RETRY_DELAY_MS = 2000;
 
 const FORMAT_VERSION_KEY = 'formatVersion';

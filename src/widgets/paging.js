@@ -16,7 +16,7 @@ export function getPageSize(size) {
 }
 
 /** Returns the number of pages that noteCount fills, which is at least 1. */
-export function getPageCount(noteCount, pageSize) {
+function getPageCount(noteCount, pageSize) {
   return Math.max(Math.ceil(noteCount / pageSize), 1);
 }
 

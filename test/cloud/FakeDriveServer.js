@@ -23,7 +23,7 @@ function selectFields(file, fields = DEFAULT_FIELDS) {
   );
 }
 
-/** The Drive v3 routes of one user's app data folder, on a local port. */
+/** The Drive v3 routes of one user's appDataFolder space, on a local port. */
 export class FakeDriveServer {
   files = [];
   sessions = [];

@@ -46,7 +46,7 @@ export function getErasedTexts(store) {
   return store.erased.records.map(record => record.text ?? record.name);
 }
 
-export function findNote(store, text) {
+function findNote(store, text) {
   return store.boards.liveBoards
     .flatMap(board => board.notes)
     .find(note => note.text === text);

@@ -16,7 +16,7 @@ export function readFile(filePath) {
   return fs.readFileSync(path.join(IOS_DIRECTORY, filePath), 'utf8');
 }
 
-export function readPlist(filePath) {
+function readPlist(filePath) {
   return plist.parse(readFile(filePath));
 }
 

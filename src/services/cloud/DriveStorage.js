@@ -34,7 +34,7 @@ function transformDownload(body, headers, status) {
 }
 
 /**
- * The files of the Google Drive app data folder. getAccountId selects the
+ * The files of Google Drive's appDataFolder space. getAccountId selects the
  * account and listFiles resolves names to Drive ids, so a sync calls them first.
  */
 export class DriveStorage {
