@@ -17,7 +17,8 @@ export const Editor = Base.named('Editor')
     lockedColorId: null,
     newNoteDraft: {text: '', colorId: DEFAULT_COLOR_ID},
     isBlankRefused: false,
-    lastAddedNote: null,
+    /** The board whose list has yet to scroll to its new notes. */
+    scrollBoardId: null,
   }))
   .views(self => ({
     get board() {
@@ -114,10 +115,10 @@ export const Editor = Base.named('Editor')
     }
 
     function saveNewNotes() {
-      const notes = self.board.addNotes(
+      self.board.addNotes(
         self.lines.map(line => ({...line, colorId: self.colorId})),
       );
-      self.lastAddedNote = notes.at(-1);
+      self.scrollBoardId = self.board.id;
       self.root.boards.selectBoard(self.board.id);
       self.text = '';
     }
@@ -174,6 +175,10 @@ export const Editor = Base.named('Editor')
       eraseNote() {
         eraseStoredNote();
         self.text = self.originalNote.text;
+      },
+
+      clearScrollRequest() {
+        self.scrollBoardId = null;
       },
 
       closeEditor() {

@@ -190,6 +190,22 @@ test('a new board at the end of a long list is scrolled into view', async ({
   await expect(getButton(page, /^Garden/)).toBeInViewport();
 });
 
+test('a note added to a board that is not mounted is scrolled into view', async ({
+  page,
+}) => {
+  await openPreview(page, {seed: 'demo'});
+  await addNote(page, 'Rice\n'.repeat(60));
+  await page.getByRole('tab', {name: 'Work'}).click();
+
+  await getButton(page, 'New note').click();
+  await page.getByLabel('Note text').fill('Olives');
+  await getButton(page, 'Board: Work').click();
+  await page.getByRole('radio', {name: 'Today'}).click();
+  await getButton(page, 'Save').click();
+
+  await expect(getNote(page, 'Olives')).toBeInViewport();
+});
+
 test('a 200-character note and Save fit above a small phone’s keyboard', async ({
   page,
 }) => {

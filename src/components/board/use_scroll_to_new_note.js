@@ -9,20 +9,18 @@ const MEASURE_DELAY_MS = 500;
  * It jumps, because an animated scroll renders every row on the way.
  */
 export function useScrollToNewNote(board) {
-  const {lastAddedNote} = useStore().editor;
+  const {editor} = useStore();
+  const hasScrollRequest = editor.scrollBoardId === board.id;
   const listRef = useRef(null);
-  const initialNote = useRef(lastAddedNote);
   const isFollowingEnd = useRef(false);
 
   useEffect(() => {
-    if (
-      lastAddedNote !== initialNote.current &&
-      lastAddedNote.boardId === board.id
-    ) {
+    if (hasScrollRequest) {
+      editor.clearScrollRequest();
       isFollowingEnd.current = true;
       listRef.current.scrollToEnd({animated: false});
     }
-  }, [board, lastAddedNote]);
+  }, [editor, hasScrollRequest]);
 
   function stopFollowing() {
     isFollowingEnd.current = false;
