@@ -30,7 +30,7 @@ def anonymous(create_client):
 
 @pytest.fixture
 def owner(create_client):
-    return create_client().register("Olga")
+    return create_client().register_member("Olga")
 
 
 @pytest.fixture
@@ -45,16 +45,16 @@ def invite_code(owner, board_id):
 
 @pytest.fixture
 def member(create_client, owner, board_id):
-    return owner.add_member(board_id, create_client().register("Mia"))
+    return owner.add_member(board_id, create_client().register_member("Mia"))
 
 
 @pytest.fixture
 def removed_member(create_client, owner, board_id):
-    client = owner.add_member(board_id, create_client().register("Rex"))
+    client = owner.add_member(board_id, create_client().register_member("Rex"))
     owner.remove_member(board_id, client).raise_for_status()
     return client
 
 
 @pytest.fixture
 def non_member(create_client):
-    return create_client().register("Noah")
+    return create_client().register_member("Noah")

@@ -69,14 +69,14 @@ export async function readRecords(database) {
       recordKeys.has(key.slice(TOMBSTONE_PREFIX.length)),
     ),
   );
-  const dropPurged = records =>
+  const omitPurgedRecords = records =>
     resolveTombstoneConflicts(database, records, conflictingKeys);
 
   const boards = await database.readValues(boardKeys);
   const notes = await database.readValues(noteKeys);
   return {
-    boards: await dropPurged(boards.filter(isValidBoard)),
-    notes: await dropPurged(notes.filter(isValidNote)),
+    boards: await omitPurgedRecords(boards.filter(isValidBoard)),
+    notes: await omitPurgedRecords(notes.filter(isValidNote)),
     unreadableBoardIds: boardKeys
       .filter((key, index) => !isValidBoard(boards[index]))
       .map(key => key.slice(BOARD_PREFIX.length)),

@@ -47,7 +47,7 @@ REFUSED_CASES = [case for case in CASES if case not in ALLOWED_CASES]
 @pytest.fixture
 def call_route(request, route, role, create_client, owner, board_id):
     client = request.getfixturevalue(role)
-    other_member = owner.add_member(board_id, create_client().register("Tess"))
+    other_member = owner.add_member(board_id, create_client().register_member("Tess"))
     method, path_template = route.split()
     path = path_template.format(
         id=board_id, memberId=other_member.member_id, code=owner.create_invite(board_id)

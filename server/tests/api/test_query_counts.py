@@ -41,7 +41,7 @@ def test_query_count_of_changes_does_not_grow_with_the_board(owner, member, boar
 def test_query_counts_do_not_grow_with_the_members(create_client, owner, board_id):
     def count_after_adding(member_count):
         for _ in range(member_count):
-            client = owner.add_member(board_id, create_client().register("Tess"))
+            client = owner.add_member(board_id, create_client().register_member("Tess"))
             client.send_records(board_id, *create_notes(1))
         return (
             count_queries(owner.send_records, board_id, *create_notes(1)),

@@ -14,7 +14,7 @@ def test_token_is_not_stored(owner):
 
 
 def test_display_name_is_normalized(anonymous):
-    anonymous.register("  Zoe\u0308\n")
+    anonymous.register_member("  Zoe\u0308\n")
 
     assert Member.objects.get().display_name == "Zoë"
 

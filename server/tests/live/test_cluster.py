@@ -29,7 +29,7 @@ def server(cluster):
 
 @pytest.fixture
 def member(cluster, create_client, owner, board_id):
-    return owner.add_member(board_id, create_client(cluster.servers[1].url).register("Mia"))
+    return owner.add_member(board_id, create_client(cluster.servers[1].url).register_member("Mia"))
 
 
 def test_edit_crosses_between_servers(owner, member, board_id, subscribe_client):

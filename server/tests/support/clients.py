@@ -25,7 +25,7 @@ class ApiClient(httpx.Client):
             verify=False,
         )
 
-    def register(self, display_name):
+    def register_member(self, display_name):
         response = self.post("/members", json={"displayName": display_name})
         credentials = response.raise_for_status().json()
         self.member_id = credentials["memberId"]
